@@ -1,9 +1,5 @@
-/**
- * @format
- */
+import { serverUrl } from './app.json';
+import { createNativeDependencies } from './src/platform/native/nativeDependencies';
+import { registerApp } from './src/platform/native/registerApp';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(createNativeDependencies(serverUrl));

@@ -1,11 +1,8 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    // Metro would otherwise crawl and watch the server's virtual environment.
+    blockList: /[\\/]\.venv[\\/]/,
+  },
+});
