@@ -684,7 +684,7 @@
       text: Export a snapshot to Amazon S3, and load it for each test.
       rationale: The export does not burden production, but exporting and reloading 30 TB would take many hours instead of minutes.
     - key: D
-      text: Create an Aurora clone of the production cluster for each test.
+      text: Create an Aurora clone of the cluster for each test.
       rationale: A clone has its own instances and initially shares storage pages with the source, so no data has to be copied.
   correct_keys: [D]
   explanation: >-
