@@ -12,6 +12,10 @@ interface AutolinkingConfig {
   dependencies: Record<string, { platforms: Record<Platform, object | null> }>;
 }
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const PROJECT_ROOT = path.dirname(__dirname);
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/native');
 const REACT_NATIVE_CLI = path.join(PROJECT_ROOT, 'node_modules/react-native/cli.js');
@@ -38,6 +42,7 @@ function createBundle(platform: Platform, variant: 'debug' | 'release'): string 
     `--entry-file=${variant === 'debug' ? 'dev/phone.ts' : 'index.js'}`,
     `--dev=${variant === 'debug'}`,
     '--minify=false',
+    `--assets-dest=${OUTPUT_DIRECTORY}/assets`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
@@ -45,8 +50,9 @@ function createBundle(platform: Platform, variant: 'debug' | 'release'): string 
 }
 
 function assertNoDevelopmentModules(bundlePath: string): void {
-  const sourceMap: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const modulePaths = findDevelopmentModules(sourceMap.sources, PROJECT_ROOT);
+  const sourceMap: IndexSourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sources = sourceMap.sections.flatMap(section => section.map.sources);
+  const modulePaths = findDevelopmentModules(sources, PROJECT_ROOT);
   if (modulePaths.length > 0) {
     throw new Error(`${bundlePath} contains development modules:\n${modulePaths.join('\n')}`);
   }
