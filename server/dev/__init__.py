@@ -1,0 +1,1 @@
+"""The development entry, with its stand-ins, test logins and demo data. It is never shipped."""
