@@ -163,36 +163,36 @@
     url: https://docs.aws.amazon.com/AWSEC2/latest/UserGuide/ec2-reserved-instances.html
 - id: clf-4.1-006
   task_id: "4.1"
-  topic: Seeing sockets and physical cores
+  topic: How a Dedicated Host is billed
   difficulty: medium
   is_free: false
   stem: |-
-    A software vendor's audit requires a company to report the sockets and physical cores beneath its EC2 instances, and to keep those instances on the same server.
+    To use its own per-core licenses, a company runs two instances on an On-Demand EC2 Dedicated Host. It then launches two more on the same host.
 
-    Which purchasing option allows this?
+    What happens to its EC2 compute charge?
   options:
     - key: A
-      text: Dedicated Instances
-      rationale: These run on single-tenant hardware, but they reveal no socket or core details and offer no control over placement.
+      text: It doubles, because each instance is billed.
+      rationale: Billing per instance applies to shared tenancy and to Dedicated Instances, but not to instances on a Dedicated Host.
     - key: B
-      text: Zonal Reserved Instances
-      rationale: These reserve capacity somewhere in an Availability Zone, without identifying or tying instances to a particular physical server.
+      text: It rises with the CPU time that the instances use.
+      rationale: The price of a host is unaffected by how busy its processors are, so idle and busy hosts cost the same.
     - key: C
-      text: Dedicated Hosts
-      rationale: The company gets a whole physical server, can see its sockets and cores, and can keep instances on it.
+      text: It stays the same, because the whole server is billed.
+      rationale: The company pays for the physical server while it is allocated, regardless of how many instances are running there.
     - key: D
-      text: Capacity Reservations
-      rationale: These make sure that instances can launch in a zone, but they give no view of the underlying hardware.
+      text: It falls, because a volume discount now applies.
+      rationale: The cost per instance falls as the host fills up, but the total charge receives no discount.
   correct_keys: [C]
   explanation: >-
-    Dedicated Hosts are physical servers allocated entirely to one customer. They show the number of
-    sockets and physical cores and support host affinity, which keeps an instance on the same machine. That
-    is what per-socket and per-core software licenses usually demand. Dedicated Instances also isolate
-    hardware from other customers, but they give neither this visibility nor control over placement.
-  keywords: [Dedicated Hosts, host affinity, per-core]
+    A Dedicated Host is an entire physical server, usually chosen for licenses that are tied to sockets or
+    cores. It has per-host billing, so the charge is the same whether the server is empty or full, and filling it
+    gives the best value. Dedicated Instances also run on single-tenant hardware, but they are billed per
+    instance.
+  keywords: [Dedicated Host, per-host billing, Dedicated Instances]
   reference:
-    title: Amazon EC2 Dedicated Hosts
-    url: https://docs.aws.amazon.com/AWSEC2/latest/UserGuide/dedicated-hosts-overview.html
+    title: Amazon EC2 Dedicated Host pricing and billing
+    url: https://docs.aws.amazon.com/AWSEC2/latest/UserGuide/dedicated-hosts-billing.html
 - id: clf-4.1-007
   task_id: "4.1"
   topic: Isolated hardware without managing it
