@@ -366,7 +366,7 @@
       text: Create an AWS Transfer Family server, and schedule an SFTP client script.
       rationale: Transfer Family only receives the files, so the institute's script would have to find changes, verify copies, and retry failures.
     - key: B
-      text: Deploy an AWS DataSync agent, and schedule a task for the share.
+      text: Deploy an AWS DataSync agent on premises, and schedule a task for the share.
       rationale: DataSync reads the NFS share, copies only what has changed, verifies the data, and has built-in schedules and bandwidth limits.
     - key: C
       text: Deploy a Volume Gateway, and schedule snapshots of its volumes.
