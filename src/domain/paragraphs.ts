@@ -1,0 +1,3 @@
+export function splitParagraphs(text: string): string[] {
+  return text.trim().split(/\n\s*\n/);
+}
