@@ -1,0 +1,48 @@
+import { getCalendarDate, getWeekStart } from '../../domain/calendar';
+import type { Certification } from '../../domain/models';
+import type { CurrentDates } from '../../domain/progress';
+import type { Clock } from '../../platform/clock';
+import type { StoredAttempt } from '../storage/accountRecords';
+import type { QuestionBank } from '../storage/bankRecords';
+import type { AccountState } from './AccountStore';
+
+export function findCertification(
+  { certifications }: AccountState,
+  certificationId: string | null,
+): Certification | null {
+  return certifications?.find(certification => certification.id === certificationId) ?? null;
+}
+
+/** Returns the certification with `certificationId`, by default the one in the profile. */
+export function getCertification(
+  state: AccountState,
+  certificationId: string | null = state.profile.certificationId,
+): Certification {
+  const certification = findCertification(state, certificationId);
+  if (!certification) {
+    throw new Error(`Certification is not loaded: certificationId=${certificationId}`);
+  }
+  return certification;
+}
+
+/** Returns the bank in memory if it belongs to the profile's certification. */
+export function getSelectedBank({ bank, profile }: AccountState): QuestionBank | null {
+  return bank?.certificationId === profile.certificationId ? bank : null;
+}
+
+/** Returns the offline download if it belongs to the profile's certification. */
+export function getSelectedDownload({
+  downloadedBank,
+  profile,
+}: AccountState): QuestionBank | null {
+  return downloadedBank?.certificationId === profile.certificationId ? downloadedBank : null;
+}
+
+export function listQueuedAttempts(attempts: StoredAttempt[]): StoredAttempt[] {
+  return attempts.filter(attempt => attempt.syncStatus === 'queued');
+}
+
+export function getCurrentDates(clock: Clock): CurrentDates {
+  const now = clock.now();
+  return { weekStart: getWeekStart(now), today: getCalendarDate(now, clock.getUtcOffsetMinutes()) };
+}
