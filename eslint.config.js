@@ -23,7 +23,10 @@ const INTERFACE_DIRECTORIES = ['screens', 'navigation', 'components', 'hooks', '
 module.exports = [
   { ignores: ['android', 'ios', 'server', 'build', 'coverage', 'test-results', 'src/generated'] },
   ...reactNativeConfig,
-  { rules: { 'react/react-in-jsx-scope': 'off' } },
+  {
+    // `no-shadow` rejects React's own idiom `const Row = memo(function Row() {})`.
+    rules: { 'react/react-in-jsx-scope': 'off', '@typescript-eslint/no-shadow': 'off' },
+  },
   restrictImports('src/**', []),
   restrictImports('src/{components,hooks,context}/**', ['screens']),
   restrictImports('src/services/**', INTERFACE_DIRECTORIES),

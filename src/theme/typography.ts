@@ -44,3 +44,6 @@ export const maxFontScales: Record<TextVariant, number> = {
   label: 2,
   caption: 2,
 };
+
+/** The limit for text in a control of fixed size, or beside text that needs the width more. */
+export const COMPACT_FONT_SCALE = 1.2;

@@ -1,0 +1,18 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useColors } from '../../theme/ThemeContext';
+import { getBrandGradient } from '../../theme/gradients';
+import { layout } from '../../theme/layout';
+import { Icon } from './Icon';
+
+/** An accent-colored icon on the brand gradient. */
+export function BrandTile({ icon, size }: { icon: LucideIcon; size: number }): ReactElement {
+  const shape = { width: size, height: size, borderRadius: size * 0.32 };
+  return (
+    <View style={[layout.center, getBrandGradient(useColors(), 150), shape]}>
+      <Icon icon={icon} color="accent" size={size / 2} />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '../../theme/ThemeContext';
+import { radii } from '../../theme/dimensions';
+import { layout } from '../../theme/layout';
+import { type Tone, tones } from '../../theme/tones';
+import { AppText } from '../atoms/AppText';
+import { Icon } from '../atoms/Icon';
+import { TextButton } from '../atoms/TextButton';
+
+interface NoticeProps {
+  message: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  action?: { label: string; onPress(): void };
+}
+
+export function Notice({
+  message,
+  icon = CircleAlertIcon,
+  tone = 'warning',
+  action,
+}: NoticeProps): ReactElement {
+  const { background, foreground } = tones[tone];
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[layout.tightRow, styles.notice, { backgroundColor: useColors()[background] }]}
+    >
+      <Icon icon={icon} color={foreground} size={18} />
+      <View style={[layout.fill, layout.splitRow]}>
+        <AppText variant="label" weight="semiBold" color={foreground} style={styles.message}>
+          {message}
+        </AppText>
+        {action && <TextButton {...action} color="text" />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: 14, borderRadius: radii.tile },
+  message: { flexGrow: 1, flexBasis: 150, paddingVertical: 10 },
+});

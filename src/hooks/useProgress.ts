@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+
+import { useAccountState } from '../context/AccountContext';
+import { useDependencies } from '../context/DependenciesContext';
+import { calculateCurrentProgress, type CurrentProgress } from '../domain/progress';
+import { getCurrentDates, listQueuedAttempts } from '../services/account/selectors';
+import { useClockValue } from './useClockValue';
+
+/** Returns XP, rank, streak and mistakes, with the queued attempts applied. */
+export function useProgress(): CurrentProgress {
+  const { clock } = useDependencies();
+  const serverProgress = useAccountState(state => state.serverProgress);
+  const attempts = useAccountState(state => state.attempts);
+  const weekStart = useClockValue(() => getCurrentDates(clock).weekStart);
+  const today = useClockValue(() => getCurrentDates(clock).today);
+  return useMemo(
+    () =>
+      calculateCurrentProgress(serverProgress, listQueuedAttempts(attempts), { weekStart, today }),
+    [serverProgress, attempts, weekStart, today],
+  );
+}

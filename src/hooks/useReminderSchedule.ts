@@ -1,0 +1,42 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccountState } from '../context/AccountContext';
+import { useDependencies } from '../context/DependenciesContext';
+import { useToast } from '../context/ToastContext';
+import { getNextReminderDate } from '../domain/reminderTime';
+
+/** Refetched on foreground, because the user can change it in the system settings. */
+export function useNotificationPermission(): UseQueryResult<boolean> {
+  const { reminders } = useDependencies();
+  return useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: () => reminders.hasPermission(),
+  });
+}
+
+/** Keeps the device's daily notification in step with the profile's time and language. */
+export function useReminderSchedule(): void {
+  const { t } = useTranslation();
+  const { reminders, clock } = useDependencies();
+  const showToast = useToast();
+  const reminderTime = useAccountState(state => state.profile.reminderTime);
+  const hasPermission = useNotificationPermission().data;
+
+  useEffect(() => {
+    const updateSchedule = async (): Promise<void> => {
+      if (!reminderTime) {
+        await reminders.cancelReminder();
+      } else if (hasPermission) {
+        await reminders.scheduleReminder({
+          firstTriggerAt: getNextReminderDate(reminderTime, clock.now()),
+          title: t('reminder.title'),
+          body: t('reminder.body'),
+          channelName: t('profile.reminder'),
+        });
+      }
+    };
+    updateSchedule().catch(() => showToast(t('errors.reminder')));
+  }, [reminderTime, hasPermission, reminders, clock, showToast, t]);
+}

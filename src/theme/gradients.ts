@@ -1,0 +1,11 @@
+import type { ViewStyle } from 'react-native';
+
+import type { ThemeColors } from './colors';
+
+/** At the default angle the top edge is one color, so it joins a `brand` status bar area. */
+export function getBrandGradient(colors: ThemeColors, angleDegrees = 180): ViewStyle {
+  return {
+    backgroundColor: colors.brand,
+    backgroundImage: `linear-gradient(${angleDegrees}deg, ${colors.brand}, ${colors.brandDark})`,
+  };
+}
