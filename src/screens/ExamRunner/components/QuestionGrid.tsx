@@ -1,0 +1,109 @@
+import FlagIcon from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/atoms/AppText';
+import { Button } from '../../../components/atoms/Button';
+import { Chip } from '../../../components/atoms/Chip';
+import { Icon } from '../../../components/atoms/Icon';
+import { Touchable } from '../../../components/atoms/Touchable';
+import { type ActiveAttempt, countAnswers, type DraftAnswer } from '../../../domain/activeAttempt';
+import { hasSelection } from '../../../domain/scoring';
+import { createStyles } from '../../../theme/createStyles';
+import { radii } from '../../../theme/dimensions';
+import { layout } from '../../../theme/layout';
+
+export function QuestionGrid({
+  attempt,
+  onSelect,
+}: {
+  attempt: ActiveAttempt;
+  onSelect(index: number): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {attempt.answers.map((answer, index) => {
+        const isAnswered = hasSelection(answer);
+        const isCurrent = index === attempt.currentIndex;
+        const labels = [
+          t('results.questionNumber', { position: index + 1 }),
+          t(isAnswered ? 'runner.cell.answered' : 'runner.cell.unanswered'),
+          answer.flagged && t('runner.cell.flagged'),
+          isCurrent && t('runner.cell.current'),
+        ];
+        return (
+          <Touchable
+            key={index}
+            aria-label={labels.filter(Boolean).join(', ')}
+            onPress={() => onSelect(index)}
+            style={[styles.slot, isCurrent && styles.currentSlot]}
+          >
+            <View style={[layout.center, styles.cell, isAnswered && styles.answeredCell]}>
+              <AppText variant="label" weight="bold" color={isAnswered ? 'surface' : 'text'}>
+                {index + 1}
+              </AppText>
+            </View>
+            {answer.flagged && (
+              <View style={[layout.center, styles.flag]}>
+                <Icon icon={FlagIcon} color="onAccent" size={12} strokeWidth={2.5} />
+              </View>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function QuestionGridFooter({
+  answers,
+  onSubmit,
+}: {
+  answers: DraftAnswer[];
+  onSubmit(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { answeredCount, flaggedCount, unansweredCount } = countAnswers(answers);
+  return (
+    <>
+      <View style={layout.wrappingRow}>
+        <Chip label={t('runner.answered', { count: answeredCount })} />
+        <Chip tone="warning" icon={FlagIcon} label={t('runner.flagged', { count: flaggedCount })} />
+        <Chip label={t('runner.unanswered', { count: unansweredCount })} />
+      </View>
+      <Button label={t('runner.submit')} onPress={onSubmit} />
+    </>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -5 },
+  // Slightly under a fifth, so that rounding to pixels never wraps the fifth column.
+  slot: {
+    width: '19.99%',
+    padding: 2.5,
+    borderWidth: 2.5,
+    borderRadius: 17,
+    borderColor: colors.surface,
+  },
+  currentSlot: { borderColor: colors.chart },
+  cell: {
+    minHeight: 48,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
+  answeredCell: { borderColor: colors.selected, backgroundColor: colors.selected },
+  flag: {
+    position: 'absolute',
+    top: -3,
+    right: -2.5,
+    width: 22,
+    height: 22,
+    borderRadius: radii.pill,
+    backgroundColor: colors.flag,
+  },
+}));
