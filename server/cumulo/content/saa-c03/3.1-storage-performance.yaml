@@ -28,8 +28,8 @@
     clusters, extreme throughput and a dataset in Amazon S3 together point to Lustre.
   keywords: [FSx for Lustre, parallel file system, data repository association]
   reference:
-    title: Using data repositories with Amazon FSx for Lustre
-    url: https://docs.aws.amazon.com/fsx/latest/LustreGuide/fsx-data-repositories.html
+    title: What is Amazon FSx for Lustre?
+    url: https://docs.aws.amazon.com/fsx/latest/LustreGuide/what-is.html
 
 - id: saa-3.1-002
   task_id: "3.1"
@@ -148,7 +148,7 @@
       rationale: Striping adds volume performance, but both volumes would still share the same saturated connection between the instance and Amazon EBS.
     - key: B
       text: Move to a larger instance size in the same family.
-      rationale: Each instance size has its own EBS IOPS and bandwidth limits, and a larger size lets the volume reach its provisioned rate.
+      rationale: Each instance size has its own EBS IOPS and bandwidth limits, and a size with higher limits can use more of the IOPS that are already provisioned.
     - key: C
       text: Raise the volume to 64,000 provisioned IOPS, and double its size.
       rationale: The volume already has unused IOPS, as the last increase showed, so provisioning still more would change nothing.
@@ -432,7 +432,7 @@
 
 - id: saa-3.1-014
   task_id: "3.1"
-  topic: More throughput than one volume offers
+  topic: Sustained writes for color grading
   difficulty: hard
   is_free: false
   stem: |-
@@ -703,7 +703,7 @@
 - id: saa-3.1-022
   task_id: "3.1"
   topic: File-based tools reading a data lake
-  difficulty: hard
+  difficulty: medium
   is_free: false
   stem: |-
     A satellite imaging company stores 3 PB of large images in Amazon S3. A third-party tool on 400 Linux Amazon EC2 instances accepts only local file paths. It reads each image once from start to finish and never edits, renames or locks files. The company needs high aggregate throughput and does not want to pay for another storage layer.
@@ -714,13 +714,13 @@
       text: Link an Amazon FSx for Lustre file system to the bucket, and mount it on each instance.
       rationale: Lustre would be fast, but it is an additional paid file system whose POSIX features this read-once tool never uses.
     - key: B
-      text: Copy the images to Amazon EFS with AWS DataSync, and mount it on each instance.
-      rationale: This duplicates petabytes of images in a second paid storage service, which the company has explicitly ruled out.
+      text: Create a gateway VPC endpoint for Amazon S3, and mount it on each instance over NFS.
+      rationale: A gateway endpoint is a free route for S3 API requests. It provides no NFS share or other file interface to mount.
     - key: C
       text: Create an S3 access point, and give its alias to the tool.
       rationale: An access point alias replaces a bucket name in S3 API calls, and the tool cannot open it as a local path.
     - key: D
-      text: Attach the bucket to each instance by using Mountpoint for Amazon S3.
+      text: Install Mountpoint for Amazon S3 on each instance, and mount the bucket.
       rationale: Mountpoint turns file reads into parallel S3 requests on each instance, so throughput scales with the fleet and nothing else is stored.
   correct_keys: [D]
   explanation: >-
