@@ -18,8 +18,8 @@
       text: Create a read replica, and point the reporting tool at it.
       rationale: The reports then use a separate instance's resources, and the small delay of asynchronous replication is acceptable to the analysts.
     - key: D
-      text: Restore each nightly snapshot, and point the reporting tool at the copy.
-      rationale: This isolates the reports, but the copy would be many hours old instead of a few minutes behind.
+      text: Create an ElastiCache cluster, and point the reporting tool at it.
+      rationale: ElastiCache holds values that an application puts there. It has no copy of the tables and cannot run the analysts' SQL reports.
   correct_keys: [C]
   explanation: >-
     A read replica is a separate, read-only DB instance that receives changes through asynchronous replication and has
@@ -42,10 +42,10 @@
     Which solution meets this requirement with the FEWEST application changes?
   options:
     - key: A
-      text: Create a DAX cluster, and send the existing API calls to its endpoint.
+      text: Create a DynamoDB Accelerator (DAX) cluster, and cache the items in it.
       rationale: DAX accepts the same operations as DynamoDB and fills its own in-memory cache, so little more than the client changes.
     - key: B
-      text: Create an Amazon ElastiCache cluster, and implement lazy loading.
+      text: Create an Amazon ElastiCache for Memcached cluster, and cache the items in it.
       rationale: ElastiCache is fast enough, but developers would have to write the logic for cache lookups, misses and invalidation.
     - key: C
       text: Create a global secondary index, and send the reads to the index.
@@ -211,8 +211,8 @@
       text: Add Aurora Replicas in us-east-1, and reach them over inter-Region VPC peering.
       rationale: Additional replicas provide more read capacity, but every query would still make a long round trip between continents.
     - key: B
-      text: Copy snapshots to both Regions every hour, and restore them as local clusters.
-      rationale: Queries would be local, but the data could be more than an hour old instead of about one second.
+      text: Create an Aurora clone of the cluster in each remote Region, and query the clones.
+      rationale: A clone must be in the same Region as its source, and it does not receive changes that are made after it is created.
     - key: C
       text: Create an RDS Proxy in us-east-1, and connect the remote servers to its endpoint.
       rationale: A proxy reduces the cost of opening connections, whereas the delay here comes from the distance that each query travels.
@@ -231,36 +231,36 @@
 
 - id: saa-3.3-008
   task_id: "3.3"
-  topic: Low-latency writes in three Regions
+  topic: Moving from RDS for MySQL to Aurora
   difficulty: medium
   is_free: false
   stem: |-
-    A video service runs in Regions in North America, Europe and Asia. Every few seconds, it saves each viewer's playback position as a small key-value record. Servers in every Region need single-digit millisecond latency for both reads and writes. A record should be available in the other Regions within a few seconds.
+    A video service has outgrown its 3 TB Amazon RDS for MySQL DB instance and will move to a compatible version of Amazon Aurora MySQL for higher throughput. The database receives writes around the clock. The cutover must not lose any committed transactions, and writes can be paused for only a few minutes.
 
-    Which database solution meets these requirements?
+    Which migration approach meets these requirements with the LEAST operational overhead?
   options:
     - key: A
-      text: An Amazon DynamoDB global table with a replica in each Region
-      rationale: Every replica accepts reads and writes locally, and DynamoDB propagates the changes to the other Regions in the background.
+      text: Create an Aurora read replica of the DB instance, and promote it at the cutover.
+      rationale: Amazon RDS copies the data and sets up replication itself, so writes pause only until the lag reaches zero and the cluster is promoted.
     - key: B
-      text: An Amazon Aurora global database with write forwarding in each Region
-      rationale: Forwarded writes are still performed in the primary Region, so remote servers would wait for an intercontinental round trip.
+      text: Take a snapshot of the DB instance at the cutover, and migrate it to a new Aurora cluster.
+      rationale: A snapshot contains no later changes, so writes would have to stay paused for the hours that it takes to migrate 3 TB.
     - key: C
-      text: An Amazon ElastiCache global datastore with a cluster in each Region
-      rationale: Only the primary cluster of a global datastore accepts writes, and the clusters in the other Regions are read-only.
+      text: Convert the DB instance to a Multi-AZ deployment with an Aurora standby, and fail over.
+      rationale: A Multi-AZ standby always runs the same engine as its primary, so a failover cannot move the database to Aurora.
     - key: D
-      text: An Amazon RDS for MySQL database with a read replica in each Region
-      rationale: Cross-Region replicas make reads local, but all writes would have to travel to the Region of the source database.
+      text: Load a mysqldump export into Aurora, and configure binary log replication.
+      rationale: This allows a short cutover, but the team would have to dump and load 3 TB and set up replication that Amazon RDS can manage.
   correct_keys: [A]
   explanation: >-
-    DynamoDB global tables are multi-active, which means that an application writes to the replica in its own Region.
-    In the default mode, changes replicate asynchronously and conflicts are settled by last writer wins. Aurora global
-    databases, ElastiCache global datastores and RDS read replicas all have a single write Region, so they speed up
-    remote reads but not remote writes.
-  keywords: [global tables, multi-active, last writer wins]
+    A homogeneous migration needs no schema conversion and can use native replication. When you create an Aurora
+    read replica of an RDS for MySQL DB instance, Amazon RDS builds an Aurora cluster from a snapshot and keeps
+    it current from the binary log. At the cutover, stop writes, wait for the replica lag to reach zero, promote
+    the cluster and point the application to it.
+  keywords: [homogeneous migration, Aurora read replica, replica lag]
   reference:
-    title: Global tables - multi-active, multi-Region replication
-    url: https://docs.aws.amazon.com/amazondynamodb/latest/developerguide/GlobalTables.html
+    title: Migrating from RDS for MySQL by using an Aurora read replica
+    url: https://docs.aws.amazon.com/AmazonRDS/latest/AuroraUserGuide/AuroraMySQL.Migrating.RDSMySQL.Replica.html
 
 - id: saa-3.3-009
   task_id: "3.3"
@@ -498,7 +498,7 @@
 - id: saa-3.3-016
   task_id: "3.3"
   topic: Stale prices in a cache
-  difficulty: hard
+  difficulty: medium
   is_free: false
   stem: |-
     A grocery site caches product records in Amazon ElastiCache in front of Amazon RDS. The application adds a record to the cache only after a cache miss and never removes it. Shoppers see old prices after updates, and discontinued products occupy much of the cache. New prices must appear immediately, and unused records must leave the cache automatically.
@@ -709,13 +709,13 @@
   options:
     - key: A
       text: Create a zero-ETL integration with Amazon Redshift, and run the queries there.
-      rationale: Changes flow continuously into a columnar, parallel data warehouse, and the chain has no pipeline to build or operate.
+      rationale: Changes flow continuously into a columnar, parallel data warehouse, and the company has no pipeline to build or operate.
     - key: B
       text: Add four more Aurora Replicas, and run the queries through the reader endpoint.
       rationale: More replicas allow more queries at the same time, but each query still runs on one instance and takes just as long.
     - key: C
-      text: Export a snapshot to Amazon S3 every night, and run the queries in Amazon Athena.
-      rationale: Athena handles large aggregations well, but a nightly export would leave the dashboards up to a day out of date.
+      text: Export a new snapshot to Amazon S3 for each refresh, and run the queries in Amazon Athena.
+      rationale: Athena handles large aggregations well, but exporting billions of rows is a long batch job, so the data would be too old on arrival.
     - key: D
       text: Replicate the tables to Amazon DynamoDB with AWS DMS, and run the queries there.
       rationale: DynamoDB is designed for lookups by key and does not support the joins and aggregations that the dashboards need.
@@ -921,8 +921,8 @@
       text: Replicate the table continuously to Amazon OpenSearch Service, and query it.
       rationale: OpenSearch indexes every word and supports fuzzy matching and relevance scores, while streamed changes keep the index current.
     - key: D
-      text: Export the table to Amazon S3 daily, and query it with Amazon Athena.
-      rationale: A daily export would omit new listings, and Athena is meant for analytical queries instead of sub-second customer searches.
+      text: Query the table with LIKE conditions through the Amazon Athena DynamoDB connector.
+      rationale: The connector would scan the table for every search, and LIKE neither tolerates misspellings nor ranks results by relevance.
   correct_keys: [C]
   explanation: >-
     DynamoDB is fast when an application knows the key, but keys and filters do not provide full-text search. The usual
