@@ -114,8 +114,8 @@
       text: Permanently delete versions 14 days after they become noncurrent.
       rationale: Every overwrite leaves a full, billed copy behind, and this action removes those copies once the recovery window has passed.
     - key: C
-      text: Transition noncurrent versions to S3 Glacier Deep Archive after 1 day, and delete them after 7 days.
-      rationale: Deleting after seven days breaks the recovery window, and each version would still be billed for a 180-day minimum.
+      text: Remove expired object delete markers from the bucket.
+      rationale: This action removes only delete markers that have no versions left behind them, so it frees none of the space that old builds occupy.
     - key: D
       text: Abort incomplete multipart uploads 2 days after they start.
       rationale: Parts left by terminated agents are billed as storage but never appear as objects, and this action deletes them.
@@ -177,17 +177,17 @@
     Which solution reduces storage cost with the LEAST operational overhead?
   options:
     - key: A
-      text: Schedule AWS DataSync to copy old files to S3 Standard-IA, and then delete the originals.
-      rationale: The old files would vanish from the file system, so users and applications could no longer open them at their paths.
+      text: Add an S3 Lifecycle rule that moves idle files to the S3 Standard-IA class.
+      rationale: S3 Lifecycle rules act on objects in a bucket and cannot be attached to an EFS file system, which has its own storage classes.
     - key: B
       text: Change the file system from Elastic throughput to Provisioned throughput.
       rationale: The throughput mode affects how reads and writes are billed and leaves the price of the stored data unchanged.
     - key: C
-      text: Add a lifecycle policy that moves idle files to the Infrequent Access class.
+      text: Add an EFS lifecycle policy that moves idle files to the Infrequent Access class.
       rationale: Amazon EFS moves idle files to the much cheaper class automatically, and they stay visible in the same directories.
     - key: D
-      text: Back up old files to cold storage with AWS Backup, and then delete the originals.
-      rationale: Each old file would need a restore job before anyone could open it, which adds work and breaks direct access.
+      text: Move idle files to an EFS One Zone file system, and replace them with symbolic links.
+      rationale: The team would have to maintain the moves, links and a second mount, and One Zone storage still costs more than Infrequent Access.
   correct_keys: [C]
   explanation: >-
     EFS lifecycle management tracks when each file was last accessed and moves idle files from Standard to the
@@ -903,7 +903,7 @@
 - id: saa-4.1-028
   task_id: "4.1"
   topic: Volumes left behind after scale-in
-  difficulty: medium
+  difficulty: easy
   is_free: false
   stem: |-
     An Auto Scaling group launches and terminates hundreds of rendering instances each week. Its launch template adds a 500 GiB Amazon EBS volume for temporary files. A cost review finds thousands of these volumes in the available state. Their contents have no value after an instance is gone.
@@ -953,7 +953,7 @@
       text: Keep the data on the persistent file system. Turn on data compression, and lower its throughput between runs.
       rationale: These settings trim the bill, but the team still pays all month for SSD capacity that it uses for 10 hours.
     - key: C
-      text: Move the data to a scratch file system. Leave that file system running between the monthly runs.
+      text: Replace the persistent file system with a scratch file system of the same size. Store the input and results on it.
       rationale: Scratch storage is still billed while idle, and it would hold the only copy of the data without any replication.
     - key: D
       text: Move the data to Amazon EFS Standard. Turn on Provisioned throughput before each monthly run.
