@@ -97,8 +97,8 @@
     hour, so size them to constant usage and not to the average.
   keywords: [baseline, Savings Plan, mixed instances policy, On-Demand base capacity]
   reference:
-    title: Auto Scaling groups with multiple instance types and purchase options
-    url: https://docs.aws.amazon.com/autoscaling/ec2/userguide/ec2-auto-scaling-mixed-instances-groups.html
+    title: Setup overview for creating a mixed instances group
+    url: https://docs.aws.amazon.com/autoscaling/ec2/userguide/mixed-instances-groups-set-up-overview.html
 
 - id: saa-4.2-004
   task_id: "4.2"
@@ -195,8 +195,8 @@
     Plan saves up to 66%. Standard Reserved Instances match the higher discount, but they are also bound to a platform.
   keywords: [EC2 Instance Savings Plan, instance family, Standard Reserved Instances]
   reference:
-    title: Savings Plans types
-    url: https://docs.aws.amazon.com/savingsplans/latest/userguide/plan-types.html
+    title: Compute Savings Plans and Reserved Instances
+    url: https://docs.aws.amazon.com/savingsplans/latest/userguide/sp-ris.html
 
 - id: saa-4.2-007
   task_id: "4.2"
@@ -367,36 +367,36 @@
 
 - id: saa-4.2-012
   task_id: "4.2"
-  topic: Guaranteed instances for one week
+  topic: A scaling group that is idle off-peak
   difficulty: medium
   is_free: false
   stem: |-
-    A broadcaster will cover a national election that starts tomorrow and lasts one week. Throughout that week, it must be certain that it can launch 120 Amazon EC2 instances of a specific type in two specific Availability Zones at any moment. It will not need the instances afterward.
+    A broadcaster runs a stateless web tier on m6i.16xlarge On-Demand Instances in an Amazon EC2 Auto Scaling group that tracks 50% CPU utilization. The group must keep at least one instance in each of two Availability Zones. It grows to four instances for four hours each evening. For the rest of the day, two instances run at about 4% CPU and memory utilization.
 
-    Which solution provides this assurance MOST cost-effectively?
+    Which change will reduce the compute cost the MOST?
   options:
     - key: A
-      text: Create On-Demand Capacity Reservations in both zones, and cancel them later.
-      rationale: The capacity is held in the chosen zones, and the charges end as soon as the reservations are canceled.
+      text: Change the group to m6i.2xlarge instances, and raise its maximum size.
+      rationale: The two required instances then cost one eighth as much for 20 hours a day, and the group adds more small instances for the evening.
     - key: B
-      text: Purchase zonal Reserved Instances in both zones with no upfront payment.
-      rationale: Zonal reservations do hold capacity, but they commit the broadcaster to at least a year of payments for one week.
+      text: Purchase a 1-year Compute Savings Plan that covers two of the instances.
+      rationale: This discounts the two oversized instances, but a one-year discount saves much less than removing seven eighths of the off-peak capacity.
     - key: C
-      text: Purchase an EC2 Instance Savings Plan for the family with no upfront payment.
-      rationale: A Savings Plan is a billing discount with a term of at least one year, and it holds no capacity.
+      text: Raise the target value of the scaling policy to 70% CPU utilization.
+      rationale: This might save one instance in the evening, but the group is already at its minimum size for the other 20 hours.
     - key: D
-      text: Create a Spot Fleet in both zones with the capacity-optimized strategy.
-      rationale: This strategy makes interruptions less likely, but Spot capacity can still be unavailable or reclaimed during the election.
+      text: Add a warm pool that keeps the two evening instances in the Stopped state.
+      rationale: A warm pool shortens scale-out time and adds EBS charges. The two mostly idle instances would keep running all day.
   correct_keys: [A]
   explanation: >-
-    Discounts and capacity assurance are separate things. On-Demand Capacity Reservations hold instances of a given
-    type in one Availability Zone, and those created for immediate use have no term commitment. They are billed at the
-    On-Demand rate whether or not they are used. Savings Plans and regional Reserved Instances lower the price but
-    reserve nothing, while zonal Reserved Instances do both for a long term.
-  keywords: [On-Demand Capacity Reservations, term commitment, zonal Reserved Instances]
+    An Auto Scaling group cannot shrink below its minimum size, so the instance size sets the lowest cost that
+    it can reach. Within a family, the On-Demand price is generally proportional to size. Horizontal scaling
+    with smaller instances therefore costs about the same at the peak and follows demand far more closely at
+    other times. Rightsize before buying a commitment, or the discount locks in idle capacity.
+  keywords: [minimum size, Horizontal scaling, Rightsize]
   reference:
-    title: Reserve compute capacity with EC2 On-Demand Capacity Reservations
-    url: https://docs.aws.amazon.com/AWSEC2/latest/UserGuide/ec2-capacity-reservations.html
+    title: Auto Scaling benefits for application architecture
+    url: https://docs.aws.amazon.com/autoscaling/ec2/userguide/auto-scaling-benefits.html
 
 - id: saa-4.2-013
   task_id: "4.2"
@@ -681,7 +681,7 @@
     Which solution meets these requirements?
   options:
     - key: A
-      text: Set a five-minute batching window on the event source mapping.
+      text: Maximize the batch size and batching window of the event source mapping.
       rationale: Larger batches mean fewer invocations, but a refund could wait up to five minutes before the function sees it.
     - key: B
       text: Add filter criteria for refunds to the event source mapping.
@@ -706,7 +706,7 @@
 - id: saa-4.2-022
   task_id: "4.2"
   topic: Cost of millions of short workflows
-  difficulty: hard
+  difficulty: medium
   is_free: false
   stem: |-
     A toll road operator runs an AWS Step Functions Standard workflow for each of 60 million vehicle passages a month. The workflow has nine states, finishes in 3 seconds, and uses only request-response integrations. Every step is idempotent. Step Functions has become the largest item on the bill.
@@ -830,8 +830,8 @@
     visual analysis and forecasts, and AWS Budgets is for alerts when spending approaches a limit.
   keywords: [Cost and Usage Report, Amazon Athena, Cost Explorer]
   reference:
-    title: Querying Cost and Usage Reports using Amazon Athena
-    url: https://docs.aws.amazon.com/cur/latest/userguide/cur-query-athena.html
+    title: What are AWS Cost and Usage Reports?
+    url: https://docs.aws.amazon.com/cur/latest/userguide/what-is-cur.html
 
 - id: saa-4.2-026
   task_id: "4.2"
@@ -847,10 +847,10 @@
       text: Create a monitor and an alert subscription in AWS Cost Anomaly Detection.
       rationale: The service learns normal spending patterns and reports deviations together with the account, Region and usage type behind them.
     - key: B
-      text: Create a fixed monthly cost budget with email alerts in AWS Budgets.
-      rationale: A fixed budget is a limit that must be maintained, and its alerts do not explain what caused the increase.
+      text: Create one company-wide cost budget with forecast alerts in AWS Budgets.
+      rationale: A spike in one account can stay within a company-wide amount, and a budget alert reports a crossed threshold instead of its cause.
     - key: C
-      text: Create a static Amazon CloudWatch alarm on total estimated charges.
+      text: Create an Amazon CloudWatch billing alarm with a threshold on estimated charges.
       rationale: A static threshold on the total would miss a spike in one small account and would need seasonal adjustment.
     - key: D
       text: Opt in to AWS Compute Optimizer for all accounts in the company.
@@ -916,8 +916,8 @@
       text: Place both instances of each environment in the same Availability Zone.
       rationale: An instance costs the same in any zone of a Region, so this lowers availability without removing any resource.
     - key: C
-      text: Add scheduled actions that scale each environment to zero at night.
-      rationale: The demos are used at all hours from different time zones, so any nightly shutdown would be a long outage for someone.
+      text: Purchase a 1-year Compute Savings Plan that covers the instances of all environments.
+      rationale: A one-year discount saves less than removing half of the instances, and it does not apply to the 25 load balancers.
     - key: D
       text: Change each environment from the load-balanced type to the single-instance type.
       rationale: This removes one instance and the load balancer, and an Auto Scaling group of one still replaces a failed instance.
