@@ -620,7 +620,7 @@
     url: https://docs.aws.amazon.com/SchemaConversionTool/latest/userguide/CHAP_AssessmentReport.html
 - id: clf-3.4-020
   task_id: "3.4"
-  topic: A good use of an in-memory store
+  topic: Data that suits Amazon ElastiCache
   difficulty: easy
   is_free: false
   stem: |-
@@ -648,8 +648,8 @@
     data belongs in object storage or a warehouse.
   keywords: [in-memory store, frequently accessed data, session state]
   reference:
-    title: Common ElastiCache Use Cases and How ElastiCache Can Help
-    url: https://docs.aws.amazon.com/AmazonElastiCache/latest/dg/elasticache-use-cases.html
+    title: PERF03-BP01 Use a purpose-built data store that best supports your data access and storage requirements
+    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/perf_data_use_purpose_built_data_store.html
 - id: clf-3.4-021
   task_id: "3.4"
   topic: How Aurora protects stored data
@@ -668,7 +668,7 @@
       rationale: Aurora separates storage from compute, so the data lives in a shared cluster volume and outlasts any one instance.
     - key: C
       text: As several copies in the instance's Availability Zone
-      rationale: Replication within one zone describes an EBS volume, whereas Aurora storage is built to survive the loss of a zone.
+      rationale: Replication within one zone describes a default EBS volume, whereas Aurora storage is built to survive the loss of a zone.
     - key: D
       text: As one copy in each of two different Regions
       rationale: A cluster stays within one Region unless the customer adds cross-Region replication, such as an Aurora global database.
