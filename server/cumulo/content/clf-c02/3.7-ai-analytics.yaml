@@ -175,8 +175,8 @@
       text: AWS Glue
       rationale: Glue runs scheduled extract, transform and load jobs with built-in database connectors and no servers to manage.
     - key: B
-      text: AWS Backup
-      rationale: AWS Backup makes exact copies of databases for recovery, and it cannot clean or reshape the records in them.
+      text: AWS DataSync
+      rationale: DataSync copies files and objects between storage systems, and it cannot query databases or reshape their records.
     - key: C
       text: Amazon Kinesis Data Streams
       rationale: A data stream carries records that producers send continuously, and it does not extract or transform nightly batches itself.
@@ -581,7 +581,7 @@
     url: https://docs.aws.amazon.com/amazonq/latest/qdeveloper-ug/what-is.html
 - id: clf-3.7-019
   task_id: "3.7"
-  topic: Pretrained services versus custom models
+  topic: Rekognition compared with SageMaker AI
   difficulty: medium
   is_free: false
   stem: |-
@@ -599,8 +599,8 @@
       text: A choice of instance types for hosting
       rationale: Rekognition is called as an API with no instances to select, unlike a model hosted on a SageMaker AI endpoint.
     - key: D
-      text: One model that can also forecast future sales
-      rationale: Rekognition handles only images and video, so a forecasting problem would need an entirely different model.
+      text: Model files that it can run on its own servers
+      rationale: Rekognition's models stay inside the service, whereas a model trained with SageMaker AI produces files that the customer keeps.
   correct_keys: [A]
   explanation: >-
     AWS offers machine learning at different levels. AI services such as Rekognition, Polly and Comprehend
