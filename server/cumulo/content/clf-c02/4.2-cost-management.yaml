@@ -418,30 +418,30 @@
     restrict resources or change what has been billed.
   keywords: [forecast, utilization, coverage reports]
   reference:
-    title: Analyzing your costs and usage with AWS Cost Explorer
-    url: https://docs.aws.amazon.com/cost-management/latest/userguide/ce-what-is.html
+    title: Using the default Cost Explorer reports
+    url: https://docs.aws.amazon.com/cost-management/latest/userguide/ce-default-reports.html
 - id: clf-4.2-014
   task_id: "4.2"
   topic: Getting last month's invoice
   difficulty: easy
   is_free: false
   stem: |-
-    A bookkeeper needs to download last month's AWS invoice as a PDF and confirm that it was paid.
+    A bookkeeper has opened the AWS Billing and Cost Management console to download last month's invoice as a PDF.
 
-    Where should the bookkeeper go?
+    Which page provides it?
   options:
     - key: A
-      text: AWS Artifact reports and agreements
-      rationale: Artifact offers downloads of compliance reports and legal agreements, but it does not hold an account's invoices.
+      text: Cost Explorer
+      rationale: Cost Explorer charts last month's spending for analysis, but its graphs and exports are not invoices.
     - key: B
-      text: AWS Health Dashboard event log
-      rationale: The event log lists service events and account notifications, rather than providing invoices and a payment history.
+      text: Billing preferences
+      rationale: This page can have future invoices sent by email, but it does not hold those that were already issued.
     - key: C
-      text: AWS Billing and Cost Management console
-      rationale: Its Bills page offers each month's invoice for download, and its Payments page shows what has been paid.
+      text: Bills
+      rationale: This page shows the charges for a chosen month and offers that month's invoices for download.
     - key: D
-      text: AWS Trusted Advisor cost checks
-      rationale: These checks suggest how to reduce future spending, and they do not show invoices or their payment status.
+      text: Cost and Usage Reports
+      rationale: These reports deliver detailed line items to an S3 bucket as data files rather than as invoices.
   correct_keys: [C]
   explanation: >-
     The AWS Billing and Cost Management console is the home for an account's finances. The Bills page shows
@@ -565,11 +565,11 @@
       text: Upgrade her plan and then open a technical case
       rationale: A payment problem is not a technical issue, and she does not need a paid plan to get billing help.
     - key: B
-      text: Open an account and billing case at no charge
+      text: Open an account and billing case on her current plan
       rationale: Every customer can open this type of case in the Support Center, and an agent can examine her payments.
     - key: C
-      text: Post the invoice details on AWS re:Post
-      rationale: Community members cannot see or correct her account, and billing details should never be shared in a public forum.
+      text: Upgrade her plan and then open an account and billing case
+      rationale: The case type is right, but Basic Support already includes it, so the upgrade would be a needless expense.
     - key: D
       text: Send a report to the AWS Trust and Safety team
       rationale: That team investigates abusive use of AWS resources, such as spam, and does not handle questions about payments.
