@@ -216,8 +216,8 @@
       text: Apply patches to its EC2 instances every month
       rationale: A TAM advises but does not operate the customer's resources, so patching remains the airline's own responsibility.
     - key: D
-      text: Certify its workloads as compliant for its regulators
-      rationale: Compliance is assessed by independent auditors, and nobody in AWS Support can certify a customer's workloads.
+      text: Act as first responder for its support cases
+      rationale: Cases are handled by support engineers at all hours, while the TAM looks after the longer-term relationship.
   correct_keys: [A]
   explanation: >-
     A Technical Account Manager, or TAM, is a customer's main technical contact at AWS under Enterprise Support
@@ -258,8 +258,8 @@
     extracts that let AWS identify the source.
   keywords: [AWS Trust and Safety, abuse report, spam]
   reference:
-    title: What is AWS Abuse Signal API?
-    url: https://docs.aws.amazon.com/abuse-signal/latest/userguide/what-is-service.html
+    title: Security in Amazon Simple Email Service
+    url: https://docs.aws.amazon.com/ses/latest/dg/security.html
 - id: clf-4.3-009
   task_id: "4.3"
   topic: Consultants employed by AWS
@@ -317,7 +317,7 @@
   correct_keys: [D]
   explanation: >-
     The AWS Partner Network is a worldwide community of companies that build on AWS or help others to do so.
-    Two kinds appear most often on the exam. System integrators provide consulting services, such as designing,
+    The exam guide names two kinds. System integrators provide consulting services, such as designing,
     migrating and implementing workloads. Independent software vendors create software products, which they
     often sell through AWS Marketplace. Some partners do both.
   keywords: [AWS Partner Network, System integrators, Independent software vendors]
@@ -338,8 +338,8 @@
       text: Technical training for its consultants
       rationale: AWS offers partners dedicated training and certification resources so that their staff can serve customers more effectively.
     - key: B
-      text: Administrator access to its clients' accounts
-      rationale: Partner status grants no access to anyone's account, and each client decides which permissions to give the consultancy.
+      text: Compliance certification for its solutions
+      rationale: Joining the network certifies nothing that a partner builds, and each solution still needs its own compliance assessment.
     - key: C
       text: Exemption from AWS service quotas
       rationale: Partners' accounts have quotas like any others, and increases must be requested in the usual way.
@@ -347,8 +347,8 @@
       text: Funding for its marketing activities
       rationale: Eligible partners can receive marketing funds from AWS to help pay for campaigns and events that reach new customers.
     - key: E
-      text: Space for its servers in AWS data centers
-      rationale: AWS does not rent out space in its data centers, so partners cannot place their own equipment there.
+      text: Free Enterprise Support for its clients
+      rationale: Support plans are paid for separately, and hiring a partner does not give a client one at no charge.
   correct_keys: [A, D]
   explanation: >-
     The AWS Partner Network helps companies to build, market and sell offerings based on AWS. Depending on the
@@ -361,36 +361,36 @@
     url: https://docs.aws.amazon.com/partner-central/latest/getting-started/partner-programs.html
 - id: clf-4.3-012
   task_id: "4.3"
-  topic: Buying software on the AWS bill
-  difficulty: easy
+  topic: A discount on third-party software
+  difficulty: medium
   is_free: false
   stem: |-
-    A purchasing team wants to find and subscribe to reporting software from outside vendors, with the charges added to its existing AWS bill.
+    A purchasing team has agreed on a discount and custom license terms with a vendor whose product is listed in AWS Marketplace. It wants the charges on its AWS bill.
 
-    What should it use?
+    How should it complete the purchase?
   options:
     - key: A
-      text: AWS Marketplace
-      rationale: Marketplace lists software from independent sellers, and AWS collects the payment as part of the customer's normal bill.
+      text: Accept a private offer from the vendor
+      rationale: The vendor issues the offer to the company's account with the agreed price and terms, and AWS bills for it as usual.
     - key: B
-      text: AWS Service Catalog
-      rationale: Service Catalog distributes products that a company has already approved internally, and it is not a place to buy them.
+      text: Add the product to a Private Marketplace
+      rationale: This approves the product for employees to buy, but it changes neither the price nor the license terms.
     - key: C
-      text: AWS License Manager
-      rationale: License Manager tracks how licenses are used after they have been obtained, but it does not sell any software.
+      text: Record the terms in AWS License Manager
+      rationale: License Manager tracks and distributes licenses after they are obtained, and it does not set what a vendor charges.
     - key: D
-      text: AWS Partner Central
-      rationale: Partner Central is the portal where partners manage their relationship with AWS, rather than a store for customers.
+      text: Cover the product with a Savings Plan
+      rationale: Savings Plans discount the usage of certain AWS services, and they do not apply to a vendor's software fees.
   correct_keys: [A]
   explanation: >-
-    AWS Marketplace is a curated digital catalog of third-party software, data and services. Products come as
-    machine images, containers or SaaS subscriptions, with pricing that ranges from free trials and hourly rates
-    to annual contracts. Because charges appear on the AWS bill, procurement is simpler and the spending can be
-    tracked with the usual cost management tools.
-  keywords: [AWS Marketplace, third-party software, procurement]
+    AWS Marketplace sells third-party software and adds the charges to the AWS bill. Buyers are not limited
+    to the public listing. With a private offer, a seller extends negotiated pricing and license terms to
+    the accounts that the buyer names. The product is the same, and its charges can be tracked with the
+    usual cost management tools.
+  keywords: [AWS Marketplace, private offer, negotiated pricing]
   reference:
-    title: What is AWS Marketplace?
-    url: https://docs.aws.amazon.com/marketplace/latest/buyerguide/what-is-marketplace.html
+    title: Private offers in AWS Marketplace
+    url: https://docs.aws.amazon.com/marketplace/latest/buyerguide/buyer-private-offers.html
 - id: clf-4.3-013
   task_id: "4.3"
   topic: Limiting what employees can buy
@@ -453,40 +453,40 @@
     should go to AWS Support instead.
   keywords: ["AWS re:Post", community, AWS Support]
   reference:
-    title: Support for AWS Account Management
-    url: https://docs.aws.amazon.com/accounts/latest/reference/accounts-support.html
+    title: Support for Your Migration
+    url: https://docs.aws.amazon.com/whitepapers/latest/amazon-emr-migration-guide/support-for-migration.html
 - id: clf-4.3-015
   task_id: "4.3"
-  topic: Official answers to common problems
+  topic: Preparing for a major launch
   difficulty: medium
   is_free: false
   stem: |-
-    An administrator has hit a common error. She wants a short, official article of the kind that AWS writes to answer the questions customers ask most often.
+    A game publisher with AWS Enterprise Support expects record traffic on a launch day in two months. It wants AWS experts to help it prepare, without buying anything beyond its plan.
 
-    Where should she look?
+    What should it use?
   options:
     - key: A
-      text: AWS Architecture Center
-      rationale: The Architecture Center offers reference designs and diagrams for planning systems, rather than fixes for particular errors.
+      text: AWS Professional Services
+      rationale: Its consultants could help with the preparation, but they work on paid engagements that are separate from a support plan.
     - key: B
-      text: AWS Whitepapers
-      rationale: Whitepapers are long treatments of broad subjects such as security or migration, and they are not troubleshooting articles.
+      text: AWS Security Incident Response
+      rationale: This is included in the plan, but it deals with events such as account takeovers rather than planned traffic peaks.
     - key: C
-      text: AWS News Blog
-      rationale: The News Blog announces new services and features, and it is not organized around problems that customers encounter.
+      text: AWS Unified Operations
+      rationale: This offers extensive help with critical workloads, but it is a higher support plan that the publisher would have to buy.
     - key: D
-      text: AWS Knowledge Center
-      rationale: Each Knowledge Center article takes one frequently asked question and gives the steps that AWS recommends to resolve it.
+      text: AWS Countdown
+      rationale: This event management offering is part of Enterprise Support and is led by the publisher's Technical Account Manager.
   correct_keys: [D]
   explanation: >-
-    The AWS Knowledge Center, hosted on AWS re:Post, is a free collection of official articles and videos that
-    answer the frequently asked questions received by AWS Support. It covers both technical and billing topics
-    and is a good first stop for troubleshooting. Use documentation for complete reference, whitepapers for
-    in-depth concepts, and blogs for announcements and examples.
-  keywords: [AWS Knowledge Center, frequently asked questions, troubleshooting]
+    AWS Countdown provides event management for critical business events, such as a product launch or a
+    seasonal sale. It is included in Enterprise Support, where the Technical Account Manager leads the
+    preparation. Unified Operations comes with a subscription to Countdown Premium. Older study material
+    describes this kind of help as Infrastructure Event Management.
+  keywords: [AWS Countdown, event management, Enterprise Support]
   reference:
-    title: Getting help with your bills and payments
-    url: https://docs.aws.amazon.com/awsaccountbilling/latest/aboutv2/billing-get-answers.html
+    title: AWS Support Plans
+    url: https://docs.aws.amazon.com/awssupport/latest/user/aws-support-plans.html
 - id: clf-4.3-016
   task_id: "4.3"
   topic: Proven patterns for modernization
@@ -542,8 +542,8 @@
       text: RDS databases that run in a single zone
       rationale: The Multi-AZ check is among the fault tolerance checks that require AWS Business Support+ or a higher plan.
     - key: E
-      text: S3 buckets with open access permissions
-      rationale: The bucket permissions check is one of a few essential security checks that AWS provides to all accounts.
+      text: EBS snapshots that are shared publicly
+      rationale: The public snapshots check is one of a few essential security checks that AWS provides to all accounts.
   correct_keys: [B, E]
   explanation: >-
     With Basic Support, Trusted Advisor offers all of its service limits checks and a handful of others, mostly
@@ -620,7 +620,7 @@
     url: https://docs.aws.amazon.com/awssupport/latest/user/case-management.html
 - id: clf-4.3-020
   task_id: "4.3"
-  topic: What a response time promises
+  topic: The target for a production outage
   difficulty: hard
   is_free: false
   stem: |-
@@ -712,5 +712,5 @@
     blogs carry announcements and worked examples as new features appear.
   keywords: [Whitepapers, Service documentation, AWS blogs]
   reference:
-    title: Disaster Recovery of Workloads on AWS
-    url: https://docs.aws.amazon.com/whitepapers/latest/disaster-recovery-workloads-on-aws/disaster-recovery-workloads-on-aws.html
+    title: AWS Whitepapers
+    url: https://docs.aws.amazon.com/whitepapers/index.html
