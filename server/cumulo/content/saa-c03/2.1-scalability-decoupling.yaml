@@ -102,14 +102,14 @@
       text: Raise the visibility timeout to 12 hours and add an alarm on message age.
       rationale: The malformed messages would be retried less often, but they would stay in the same queue with no limit on attempts.
     - key: C
-      text: Add a redrive policy with a dead-letter queue and a maxReceiveCount of 5.
-      rationale: SQS moves a message to the dead-letter queue once it exceeds the receive limit, where it remains available for inspection and redrive.
+      text: Create a second queue, and give the original queue a redrive policy with a maxReceiveCount of 5.
+      rationale: The policy names the second queue as a dead-letter queue, and SQS moves a message there once it exceeds the receive limit.
     - key: D
-      text: Replace the queue with a FIFO queue that uses five message groups.
-      rationale: A failing message in a FIFO queue is still retried, and it also blocks the valid messages behind it in its group.
+      text: Create a second queue, and give the new queue a redrive policy with a maxReceiveCount of 5.
+      rationale: A redrive policy moves messages out of the queue that has the policy, so the malformed manifests would stay where they are.
   correct_keys: [C]
   explanation: >-
-    A message that can never be processed keeps returning until its retention period ends. A redrive policy names a dead-letter queue and a maxReceiveCount, and SQS moves any message that exceeds that count out of the source queue. Healthy traffic continues, and the failed messages are preserved. After the defect is fixed, they can be moved back to the source queue for processing.
+    A message that can never be processed keeps returning until its retention period ends. A redrive policy on the source queue names a dead-letter queue and a maxReceiveCount, and any message that exceeds that count is moved to the dead-letter queue. Healthy traffic continues, and the failed messages are preserved. After the defect is fixed, they can be moved back to the source queue for processing.
   keywords: [redrive policy, dead-letter queue, maxReceiveCount]
   reference:
     title: Using dead-letter queues in Amazon SQS
@@ -134,8 +134,8 @@
       text: Set VisibilityTimeout to 120 on each call.
       rationale: The visibility timeout applies only after a message has been received, so it has no effect on calls that find none.
     - key: D
-      text: Pause each container for 5 minutes between calls.
-      rationale: Sleeping reduces the number of calls, but a result that arrives during the pause has to wait for the next poll.
+      text: Set DelaySeconds to 20 on the queue.
+      rationale: A delivery delay hides each new result for 20 seconds, and calls that find no visible message still return at once.
   correct_keys: [A]
   explanation: >-
     With short polling, SQS answers immediately even when it finds no message, so idle consumers generate a stream of empty responses. With long polling, the call waits for up to 20 seconds and returns the moment a message is available. It cuts empty responses without adding pickup latency. Turn it on for each request with WaitTimeSeconds or set a default wait time on the queue.
@@ -186,7 +186,7 @@
       text: Add a priority attribute to each message, and have the workers request only high-priority messages.
       rationale: ReceiveMessage can return attributes but cannot select messages by their values, so workers would still receive regular jobs from the backlog.
     - key: B
-      text: Create a second queue for rush jobs, and have the workers poll the regular queue only when it is empty.
+      text: Create a second queue for rush jobs, and have the workers check it before they poll the regular queue.
       rationale: Rush jobs never sit behind the regular backlog, and the polling order gives them the next worker that becomes free.
     - key: C
       text: Move to a FIFO queue, and give rush jobs a message group ID that sorts before the ID of the regular jobs.
@@ -199,37 +199,37 @@
     Amazon SQS has no message priority, and a consumer cannot ask for messages by content or attribute. Priority is built with separate queues: producers choose the queue, and consumers check the urgent one before the regular one. Separate queues can also have their own alarms and scaling policies. Message timers only postpone the moment at which a message joins the visible backlog.
   keywords: [message priority, separate queues, Message timers]
   reference:
-    title: ReceiveMessage
-    url: https://docs.aws.amazon.com/AWSSimpleQueueService/latest/APIReference/API_ReceiveMessage.html
+    title: Separate SQS queues by priority (Well-Architected Agentic AI Lens)
+    url: https://docs.aws.amazon.com/wellarchitected/latest/agentic-ai-lens/agentsec07-bp01.html
 - id: saa-2.1-008
   task_id: "2.1"
-  topic: One tenant delaying all the others
-  difficulty: hard
+  topic: Turning recorded calls into safe text
+  difficulty: medium
   is_free: false
   stem: |-
-    A tax software provider processes jobs for 3,000 tenants from one Amazon SQS standard queue. Once a month, the largest tenant submits 2 million jobs, and the other tenants then wait for hours. A licensed calculation engine limits the number of workers. The large tenant accepts a delay of a day, but all of its jobs must be accepted immediately.
+    A travel insurer saves each recorded support call to Amazon S3. One Amazon EC2 instance converts the English-language recordings to text, and it falls days behind after major travel disruptions. The insurer wants conversion to scale with call volume and does not want to host any models. The names and card numbers of callers must be removed from the text.
 
-    Which change keeps waiting times short for the other tenants?
+    Which solution meets these requirements with the LEAST development effort?
   options:
     - key: A
-      text: Send the large tenant's jobs to the same queue with the longest possible message timer.
-      rationale: The timer postpones the jobs by only 15 minutes, after which the same backlog forms ahead of everyone else's work.
+      text: For each new recording, use AWS Lambda to start an Amazon Comprehend job with PII redaction.
+      rationale: Comprehend finds personal information in text documents, but it cannot accept audio or convert a recording to text.
     - key: B
-      text: Have the workers return the large tenant's jobs to the queue by setting their visibility timeout to 0.
-      rationale: Workers would spend their time receiving and releasing millions of messages while searching for the few that belong to other tenants.
+      text: For each new recording, use AWS Lambda to start an Amazon Transcribe job with a vocabulary filter.
+      rationale: A vocabulary filter masks only the words on a list that is supplied in advance, so it cannot cover unknown names and card numbers.
     - key: C
-      text: Send the large tenant's jobs to a dedicated queue that only some of the workers poll.
-      rationale: The monthly backlog is stored in isolation, and the remaining workers continue to serve a short queue for all other tenants.
+      text: For each new recording, use AWS Lambda to start an Amazon Transcribe job with PII redaction.
+      rationale: Transcribe runs jobs in parallel as a managed service and replaces the personal information that it recognizes with a placeholder.
     - key: D
-      text: Put Amazon API Gateway in front of the queue, and throttle the large tenant's requests.
-      rationale: Throttling would keep the queue short by rejecting submissions, but the large tenant's jobs must all be accepted immediately.
+      text: For each new recording, use AWS Lambda to start an Amazon Macie job with PII identifiers.
+      rationale: Macie reports sensitive data that it finds in S3 objects, but it does not analyze audio or produce transcripts.
   correct_keys: [C]
   explanation: >-
-    A shared queue decouples producers from consumers but still couples the producers to each other, so a noisy neighbor can delay everyone. The bulkhead pattern gives a heavy workload its own queue and a bounded share of the consumers. When the heavy tenant cannot be predicted, SQS fair queues offer similar relief within one standard queue by using a message group ID for each tenant.
-  keywords: [noisy neighbor, bulkhead pattern, fair queues]
+    A purpose-built managed service removes the bottleneck of a self-hosted model, and starting one job for each upload lets the work follow demand. Amazon Transcribe converts speech to text. Its PII redaction recognizes personally identifiable information, such as names and card numbers, from context. A vocabulary filter suits a known list of words, such as profanity. Comprehend is useful afterward, for analyzing the text.
+  keywords: [Amazon Transcribe, PII redaction, vocabulary filter]
   reference:
-    title: Use bulkhead architectures to limit scope of impact
-    url: https://docs.aws.amazon.com/wellarchitected/latest/reliability-pillar/rel_fault_isolation_use_bulkhead.html
+    title: Redacting PII in your batch job
+    url: https://docs.aws.amazon.com/transcribe/latest/dg/pii-redaction-batch.html
 - id: saa-2.1-009
   task_id: "2.1"
   topic: Holding orders for a grace period
@@ -495,8 +495,8 @@
     Ordered fanout needs first-in, first-out behavior at every hop. An SNS FIFO topic accepts messages with a message group ID, such as the flight number, and passes them in order to each subscribed FIFO queue. Any standard topic or queue in the path reduces the guarantee to best-effort ordering with possible duplicates. A queue without a topic cannot give each consumer its own copy.
   keywords: [FIFO topic, message group ID, FIFO queue]
   reference:
-    title: Message ordering and deduplication using Amazon SNS FIFO topics
-    url: https://docs.aws.amazon.com/sns/latest/dg/sns-fifo-topics.html
+    title: Amazon SNS message delivery for FIFO topics
+    url: https://docs.aws.amazon.com/sns/latest/dg/fifo-message-delivery.html
 - id: saa-2.1-018
   task_id: "2.1"
   topic: Keeping undelivered notifications
@@ -618,7 +618,7 @@
     url: https://docs.aws.amazon.com/eventbridge/latest/userguide/eb-cross-account.html
 - id: saa-2.1-022
   task_id: "2.1"
-  topic: Millions of individually timed actions
+  topic: A timed action for every reservation
   difficulty: medium
   is_free: false
   stem: |-
@@ -804,16 +804,16 @@
     Which integration should a solutions architect choose?
   options:
     - key: A
-      text: Start a Standard workflow whose tasks use the Run a Job (.sync) pattern.
+      text: A Standard workflow that is started with StartExecution and uses Run a Job (.sync) tasks
       rationale: That pattern makes the workflow wait for a job, but the API caller still receives only an execution identifier.
     - key: B
-      text: Start an Asynchronous Express workflow that ends in a Succeed state.
+      text: An Express workflow that is started with StartExecution and uses Request Response tasks
       rationale: It handles the volume, but the start call only confirms that the workflow began and does not return its output.
     - key: C
-      text: Start a Standard workflow that passes a task token to the caller.
-      rationale: A task token lets an outside system resume a paused workflow; it does not return a result to an HTTP request.
+      text: A Standard workflow that is started with StartSyncExecution and uses Request Response tasks
+      rationale: StartSyncExecution is available only for Express workflows, so a Standard workflow cannot return its output to the caller that starts it.
     - key: D
-      text: Start a Synchronous Express workflow that ends in a Succeed state.
+      text: An Express workflow that is started with StartSyncExecution and uses Request Response tasks
       rationale: The start call waits for the workflow to finish and returns its output, and Express workflows are designed for this request rate.
   correct_keys: [D]
   explanation: >-
@@ -857,7 +857,7 @@
 - id: saa-2.1-030
   task_id: "2.1"
   topic: Consistency across microservices
-  difficulty: hard
+  difficulty: medium
   is_free: false
   stem: |-
     A tour operator's AWS Step Functions workflow reserves a flight, reserves a hotel, and then charges a card. Each task calls a microservice that has its own database. The payment service sometimes returns a brief throttling error, which must not end the booking. When a card is declined, no reservation may remain in place.
@@ -919,15 +919,15 @@
     The standard serverless web architecture has three tiers. Amazon S3 and CloudFront deliver the static front end, API Gateway and Lambda run the logic, and DynamoDB stores the data. Every tier scales with requests and needs no instance management, which suits long idle periods with sharp peaks. Managed services that are based on instances reduce administration but still require sizing decisions.
   keywords: [serverless, API Gateway, Lambda, DynamoDB]
   reference:
-    title: "Tutorial: Create a CRUD HTTP API with Lambda and DynamoDB"
-    url: https://docs.aws.amazon.com/apigateway/latest/developerguide/http-api-dynamo-db.html
+    title: Single-page application
+    url: https://docs.aws.amazon.com/whitepapers/latest/serverless-multi-tier-architectures-api-gateway-lambda/single-page-application.html
 - id: saa-2.1-032
   task_id: "2.1"
   topic: One hostname for independent APIs
   difficulty: medium
   is_free: false
   stem: |-
-    Three teams at a weather data provider each deploy their own Amazon API Gateway Regional REST API in the same account and Region. The provider wants customers to call them all at api.example.com, under /forecasts, /alerts, and /history. Each team must remain able to deploy or replace its API without coordinating with the others.
+    Three teams at a sports data provider each deploy their own Amazon API Gateway Regional REST API in the same account and Region. The provider wants customers to call them all at api.example.com, under /scores, /players, and /schedules. Each team must remain able to deploy or replace its API without coordinating with the others.
 
     Which solution meets these requirements with the LEAST operational overhead?
   options:
@@ -1022,8 +1022,8 @@
       text: Turn on stage caching with a 600-second TTL, and add the station parameter to the cache key.
       rationale: API Gateway keeps one response for each station, so the backend sees about one request for each station every 10 minutes.
     - key: B
-      text: Turn on stage caching with a 600-second TTL, and use only the resource path as the cache key.
-      rationale: All stations would share one cached response, so most riders would receive the timetable of whichever station was requested first.
+      text: Turn on stage caching with a 600-second TTL, and add the station parameter to request validation.
+      rationale: Validation checks only that the parameter is present. Unless it is in the cache key, all stations share one cached timetable.
     - key: C
       text: Deploy Amazon ElastiCache with a 600-second TTL, and use lazy loading keyed by station.
       rationale: Lazy loading is logic that the application must implement, and the vendor backend cannot be changed to use a cache.
@@ -1122,8 +1122,8 @@
     Amazon MQ is a managed message broker service for Apache ActiveMQ and RabbitMQ. It is the choice when existing applications depend on standard protocols and APIs, such as AMQP, STOMP, MQTT, OpenWire, or JMS, and cannot be rewritten. For new applications, SQS and SNS are usually preferred because they scale without brokers to size, but they require code that calls their own APIs.
   keywords: [Amazon MQ, message broker, standard protocols]
   reference:
-    title: What is Amazon MQ?
-    url: https://docs.aws.amazon.com/amazon-mq/latest/developer-guide/welcome.html
+    title: Amazon MQ for ActiveMQ brokers
+    url: https://docs.aws.amazon.com/amazon-mq/latest/developer-guide/amazon-mq-basic-elements.html
 - id: saa-2.1-039
   task_id: "2.1"
   topic: Containers without host management
@@ -1144,8 +1144,8 @@
       text: In an Amazon ECS service on AWS Fargate, with service auto scaling
       rationale: Fargate runs long-lived tasks of this size with no hosts to manage, and service auto scaling adjusts the task count.
     - key: D
-      text: In an Amazon EKS deployment on self-managed nodes, with pod autoscaling
-      rationale: EKS manages only the control plane in this design, leaving the team to provision, patch, and scale the worker nodes.
+      text: In an Amazon EKS deployment on a managed node group, with pod autoscaling
+      rationale: A managed node group automates some of the work, but the team must still size its EC2 nodes and roll out patched AMIs.
   correct_keys: [C]
   explanation: >-
     AWS Fargate is serverless compute for containers: you specify CPU and memory for each task, and AWS supplies and maintains the hosts. Tasks can run indefinitely, so Fargate suits long-running services. Lambda is also serverless and can use container images, but it runs event-driven invocations with a timeout. Choose EC2 capacity for containers when you need control over the hosts.
@@ -1156,7 +1156,7 @@
 - id: saa-2.1-040
   task_id: "2.1"
   topic: A workflow step that starts too early
-  difficulty: medium
+  difficulty: hard
   is_free: false
   stem: |-
     A publisher's AWS Step Functions Standard workflow starts an Amazon ECS task that calculates royalties and then invokes an AWS Lambda function that emails the statements. The task takes between 20 minutes and 3 hours, but the function runs seconds after the task starts. The statements must be sent as soon as the calculation finishes, and the container cannot be modified.
@@ -1306,7 +1306,7 @@
     url: https://docs.aws.amazon.com/AmazonECS/latest/developerguide/service-connect.html
 - id: saa-2.1-045
   task_id: "2.1"
-  topic: A function that triggers itself
+  topic: One upload that produces many copies
   difficulty: medium
   is_free: false
   stem: |-
@@ -1392,8 +1392,8 @@
     Moving an application into containers starts with a container image that holds the code and its dependencies, stored in a registry such as Amazon ECR. A task definition refers to the image, and an ECS service keeps the desired number of copies running behind a load balancer. With Fargate there are no hosts to manage. Standalone tasks are meant for jobs that finish.
   keywords: [container image, Amazon ECR, ECS service]
   reference:
-    title: Creating a container image for use on Amazon ECS
-    url: https://docs.aws.amazon.com/AmazonECS/latest/developerguide/create-container-image.html
+    title: Amazon ECS services
+    url: https://docs.aws.amazon.com/AmazonECS/latest/developerguide/ecs_services.html
 - id: saa-2.1-048
   task_id: "2.1"
   topic: Carts lost during scale-in
@@ -1541,33 +1541,33 @@
     url: https://docs.aws.amazon.com/elasticloadbalancing/latest/application/rule-condition-types.html
 - id: saa-2.1-053
   task_id: "2.1"
-  topic: Shortening a workflow of separate checks
+  topic: Screening a growing number of photos
   difficulty: easy
   is_free: false
   stem: |-
-    A rental agency screens each applicant with an AWS Step Functions workflow. It calls different services for identity, credit, and employment checks one after another, and each takes about 40 seconds. No check uses the result of another. The agency wants a final decision step to receive all three results in about 40 seconds in total.
+    Sellers on a classified advertising site upload photos to Amazon S3. Employees check every photo for violent or explicit imagery before it is published, and they can no longer keep up. The company wants an AWS Lambda function to screen each upload and send only suspect photos to the employees. It does not want to label data or train a model.
 
-    How should a solutions architect restructure the workflow?
+    What should the function use to screen the photos?
   options:
     - key: A
-      text: Put each check in its own branch of a Parallel state.
-      rationale: All three branches start together, and the state passes their combined results to the decision step when the last one finishes.
+      text: Amazon Rekognition content moderation
+      rationale: Its pretrained model returns categories of inappropriate imagery with confidence scores, which the function can use to select photos for review.
     - key: B
-      text: Put each check behind its own rule in a Choice state.
-      rationale: A Choice state follows only the first rule that matches, so just one of the three checks would be run.
+      text: Amazon Rekognition Custom Labels
+      rationale: Custom Labels recognizes objects and scenes that are specific to a business, but only after it is trained on labeled images.
     - key: C
-      text: Put the existing sequence of checks inside a Map state.
-      rationale: A Map state can process several applicants at once, but the checks for each applicant would still run in sequence.
+      text: Amazon Comprehend toxicity detection
+      rationale: Toxicity detection finds harmful language in text, so it could screen the wording of an advertisement but not its photos.
     - key: D
-      text: Start the checks as asynchronous invocations from Task states.
-      rationale: The workflow would move on without waiting, so the decision step would run before any of the results were available.
+      text: Amazon Macie sensitive data discovery
+      rationale: Macie looks for data such as credentials and personal information in S3 objects, and it does not analyze images.
   correct_keys: [A]
   explanation: >-
-    A Parallel state runs different branches at the same time on the same input, waits for all of them, and returns their outputs as an array. The total duration becomes that of the slowest branch. A Map state also provides concurrency, but it runs the same steps for each item in a collection. A Choice state selects a single path.
-  keywords: [Parallel state, Map state, Choice state]
+    Amazon Rekognition analyzes images and video with pretrained models. Its content moderation API returns a label and a confidence score for each kind of inappropriate content that it detects. Calling it for every upload lets screening scale with traffic, while people review only the small share that is flagged. Comprehend analyzes text, and Custom Labels is for subjects that the pretrained models do not cover.
+  keywords: [Amazon Rekognition, content moderation, confidence score]
   reference:
-    title: Parallel workflow state
-    url: https://docs.aws.amazon.com/step-functions/latest/dg/state-parallel.html
+    title: Using the image and video moderation APIs
+    url: https://docs.aws.amazon.com/rekognition/latest/dg/moderation-api.html
 - id: saa-2.1-054
   task_id: "2.1"
   topic: One entry point for Kubernetes services
@@ -1704,8 +1704,8 @@
       text: Reference the password as an AWS Systems Manager SecureString parameter in the task definition.
       rationale: Parameters are injected at container start in the same way, so running tasks would keep the outdated value.
     - key: C
-      text: Use an Amazon EventBridge rule to force a new deployment of the service after each rotation.
-      rationale: This refreshes the password by replacing every task, which is exactly the dependency that the company wants to remove.
+      text: Allow the task execution role to retrieve every version of the secret and to decrypt it.
+      rationale: ECS uses the execution role to fetch the secret only when a container starts, so wider permissions refresh nothing in running tasks.
     - key: D
       text: Have the application retrieve the secret with its task role and cache the value briefly.
       rationale: Running tasks pick up the rotated password on their next retrieval, so neither a restart nor a deployment is needed.
@@ -1875,8 +1875,8 @@
     Which combination of steps meets these requirements?
   options:
     - key: A
-      text: Point the web servers to an internet-facing Application Load Balancer for the tier.
-      rationale: An internet-facing load balancer has public addresses, which gives the private application tier an entry point from the internet.
+      text: Point the web servers to a Gateway Load Balancer endpoint for the tier.
+      rationale: A Gateway Load Balancer passes packets through network appliances such as firewalls and does not distribute HTTP calls to application servers.
     - key: B
       text: Run the application servers in an Auto Scaling group that is attached to a target group.
       rationale: The group adjusts capacity to demand and registers or deregisters each instance with the load balancer as it does so.
