@@ -21,11 +21,11 @@
       text: Attach an Amazon Data Firehose stream that writes the events to the bucket.
       rationale: Firehose reads the data stream, buffers and compresses the records, and delivers them to S3 through configuration alone.
     - key: E
-      text: Attach an AWS DataSync task that writes the events to the bucket.
-      rationale: DataSync copies files and objects between storage systems and cannot read records from a stream or a queue.
+      text: Send the events to an Amazon Data Firehose stream that the service reads.
+      rationale: Firehose only delivers records to its configured destination, so an application cannot read ordered events from it.
   correct_keys: [B, D]
   explanation: >-
-    Kinesis Data Streams and Amazon Data Firehose have complementary roles. A data stream holds ordered records for your own real-time consumers, several of which can read it at once. Firehose is a delivery service: it applies buffering and compression and loads the result into destinations such as S3. Using the stream as the source for Firehose serves both needs from one ingestion path.
+    Kinesis Data Streams and Amazon Data Firehose have complementary roles. A data stream holds ordered records for your own real-time consumers, several of which can read it at once. Firehose is a delivery service: it applies buffering and compression and loads the result into destinations such as S3. Using the stream as the source for Firehose serves both needs from one ingestion path. On-demand streams also have a newer, built-in option for delivery to S3.
   keywords: [Kinesis Data Streams, Amazon Data Firehose, buffering]
   reference:
     title: What is Amazon Data Firehose?
@@ -80,14 +80,14 @@
       rationale: Thousands of distinct keys spread evenly over the 20 shards, and all records from one van still go to the same shard.
     - key: D
       text: Switch the stream to on-demand capacity.
-      rationale: On-demand mode adds shards automatically, but it cannot divide the traffic of one partition key among several of them.
+      rationale: On-demand mode adds shards automatically, but records that are ordered by one partition key still go to a single shard.
   correct_keys: [C]
   explanation: >-
     Kinesis hashes each record's partition key to choose a shard, and a shard accepts 1 MB or 1,000 records each second. A key with few or skewed values creates a hot shard that throttles while the rest of the stream is idle. More capacity does not fix this. Choose a high-cardinality key that still groups the records whose order matters.
   keywords: [partition key, hot shard, high-cardinality]
   reference:
-    title: Amazon Kinesis Data Streams terminology and concepts
-    url: https://docs.aws.amazon.com/streams/latest/dev/key-concepts.html
+    title: Choose the right mode to stream in
+    url: https://docs.aws.amazon.com/streams/latest/dev/how-do-i-size-a-stream.html
 - id: saa-3.5-004
   task_id: "3.5"
   topic: Stream readers slowing each other down
@@ -164,13 +164,13 @@
       rationale: Six shards exceed both the write and read volume in bytes, but they would throttle almost half of the records.
     - key: C
       text: 12 shards
-      rationale: Twelve shards accept 12,000 records each second and provide far more write and read bandwidth than the workload needs.
+      rationale: Twelve shards accept 12,000 records each second, and each shard can be read at twice its write rate, which covers both applications.
     - key: D
       text: 23 shards
       rationale: This doubles the record count for the two applications, but the limit of 1,000 records a second applies only to writes.
   correct_keys: [C]
   explanation: >-
-    A shard has three main limits to check: 1 MB/s of writes, 1,000 records per second of writes, and 2 MB/s of reads. Size the stream for whichever needs the most shards. Here the write volume needs three, the combined read volume needs three, and the record rate needs twelve. When producers can use aggregation to pack small records together, far fewer shards are required.
+    A shard accepts writes of up to 1 MB/s or 1,000 records per second and serves reads of up to 2 MB/s. Size the stream for whichever limit needs the most shards. Here the write volume needs three, the combined read volume needs three, and the record rate needs twelve. When producers can use aggregation to pack small records together, far fewer shards are required.
   keywords: [shard, records per second, aggregation]
   reference:
     title: Amazon Kinesis Data Streams quotas and limits
@@ -256,8 +256,8 @@
       text: Query the datasets with Apache Hive on an Amazon EMR cluster.
       rationale: Hive can query files in S3, but a cluster is infrastructure that the agency would have to size and operate.
     - key: E
-      text: Query the datasets after importing them into Amazon Aurora.
-      rationale: Importing moves the data out of S3 and requires someone to define and maintain a table for every dataset.
+      text: Query the datasets with Redshift Spectrum on a provisioned Amazon Redshift cluster.
+      rationale: Spectrum reads the files in place, but the agency would have to size and run a cluster for only occasional queries.
   correct_keys: [A, C]
   explanation: >-
     A serverless data lake separates storage, metadata, and queries. The files stay in S3. An AWS Glue crawler examines them and records their schemas and partitions in the Data Catalog. Amazon Athena uses those definitions to run SQL on demand, with no loading step and no cluster. Other engines, including EMR and Redshift, can share the same catalog.
@@ -314,8 +314,8 @@
       text: Create an Athena workgroup for each team, and configure data usage controls on it.
       rationale: Workgroup controls limit how many bytes queries may scan, not which rows or columns those queries are able to return.
     - key: D
-      text: Run an AWS Glue job for each team that writes its permitted data to a restricted prefix.
-      rationale: This would enforce the rules, but it creates a separate copy for every country, which the company has ruled out.
+      text: Create an IAM role for each team, and limit its Data Catalog permissions to the payroll table.
+      rationale: IAM permissions on the Data Catalog allow or deny a whole table, so every team would see all rows and columns.
   correct_keys: [A]
   explanation: >-
     IAM and bucket policies control access to objects, but a data lake often needs control inside them. AWS Lake Formation adds database-style grants on Data Catalog tables, and a data filter provides row-level and column-level security on a single copy of the data. Integrated engines such as Athena enforce the grants, so analysts need no direct permission on the underlying files.
@@ -456,11 +456,11 @@
       text: Create an AWS Transfer Family connector for each application.
       rationale: Transfer Family connectors exchange files with remote SFTP or AS2 servers, not business records with SaaS applications.
     - key: C
-      text: Schedule an Amazon AppFlow flow for each application.
+      text: Create a scheduled Amazon AppFlow flow for each application.
       rationale: AppFlow has connectors for both applications and supports incremental transfers, field mapping, filtering, and masking without any code.
     - key: D
-      text: Create a scheduled AWS Lambda function for each application.
-      rationale: Functions could call the APIs, but someone would have to write and maintain code for authentication, paging, and masking.
+      text: Create a scheduled AWS Glue crawler for each application.
+      rationale: A crawler records the schema of a data store in the Data Catalog, but it does not transfer, filter, or mask any records.
   correct_keys: [C]
   explanation: >-
     Amazon AppFlow transfers data between SaaS applications and AWS services such as S3 and Redshift. A flow is configured rather than coded, and it can run on demand, on a schedule, or in response to events. Match the transfer service to the source: AppFlow for SaaS records, DMS for databases, DataSync for file systems, and Transfer Family for file transfer protocols.
@@ -517,8 +517,8 @@
       text: Create a Redshift datashare that adds the bucket's history to the cluster.
       rationale: A datashare exposes objects from a Redshift database to other consumers, and a bucket cannot act as its producer.
     - key: C
-      text: Run UNLOAD to export the bookings, and join both datasets in Amazon Athena.
-      rationale: Analysts would have to leave their Redshift connections, and the exported bookings would be out of date between exports.
+      text: Add the bucket as a data source, and read the history with Redshift federated queries.
+      rationale: Redshift federated queries connect to live PostgreSQL and MySQL databases on RDS or Aurora, not to Parquet files in S3.
     - key: D
       text: Create an external schema for the history, and query its tables with Redshift Spectrum.
       rationale: The cataloged files appear as external tables that are read in place and can be joined with local tables in one query.
@@ -572,8 +572,8 @@
     Which solution meets these requirements?
   options:
     - key: A
-      text: Export both databases to Amazon S3 each night, and crawl the exports with AWS Glue.
-      rationale: Athena could join the exports, but they would be stored copies that are as much as a day out of date.
+      text: Set up AWS DMS source endpoints for both databases, and query through them.
+      rationale: A DMS endpoint holds connection details for tasks that copy data elsewhere, and Athena cannot run queries through it.
     - key: B
       text: Set up Athena data source connectors for both databases, and run federated queries.
       rationale: The connectors read each source when the query runs, so current records can be joined with S3 data without being replicated.
@@ -610,8 +610,8 @@
       text: Run an AWS Glue crawler on the underlying data after each nightly update.
       rationale: A crawler keeps table definitions current, but each filter change would still have to run a new query against S3.
     - key: D
-      text: Turn on S3 Transfer Acceleration for the bucket that holds the underlying data.
-      rationale: Transfer Acceleration helps distant clients move objects and is not used when Athena reads data within a Region.
+      text: Turn on Athena query result reuse with a maximum age that covers the whole day.
+      rationale: Stored results help only when the same query is repeated, and each new combination of filters produces a different query.
   correct_keys: [A]
   explanation: >-
     A dashboard dataset in Amazon Quick can use direct query, which sends work to the source at each interaction, or SPICE, an in-memory engine that holds an imported copy. SPICE serves many simultaneous readers quickly and removes repeated load from the source. Its data is only as current as the last import, so a scheduled refresh suits data that changes at known times.
@@ -662,8 +662,8 @@
       text: To Amazon Kinesis Data Streams, with 14-day retention
       rationale: A data stream can retain binary records, but it has no understanding of media and offers no way to play it.
     - key: B
-      text: To Amazon Data Firehose, with delivery to Amazon S3
-      rationale: Firehose batches records into objects, which provides neither live viewing nor a time index for replaying a camera's feed.
+      text: To Amazon Rekognition Video, with output to Amazon S3
+      rationale: Rekognition analyzes video that is held in another service, and it does not ingest, store, or play back camera feeds.
     - key: C
       text: To Amazon S3 as multipart uploads, with 14-day expiration
       rationale: An object cannot be read until its upload is complete, and the trust would have to build indexing and playback.
