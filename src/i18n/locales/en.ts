@@ -465,5 +465,7 @@ export const en = {
   },
 };
 
-/** Every language has exactly these keys; the type check fails on a missing or extra one. */
-export type Translations = typeof en;
+/** Every language has these keys, and can add `_zero` plurals. A missing key fails the type check. */
+export type Translations = {
+  [Section in keyof typeof en]: (typeof en)[Section] & Record<`${string}_zero`, string>;
+};
