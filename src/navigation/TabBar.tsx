@@ -17,6 +17,7 @@ import { Touchable } from '../components/atoms/Touchable';
 import { useTransitionValue } from '../hooks/useTransitionValue';
 import { createStyles } from '../theme/createStyles';
 import { radii, sizes, spacing } from '../theme/dimensions';
+import { getBackgroundFade } from '../theme/gradients';
 import { layout } from '../theme/layout';
 import { COMPACT_FONT_SCALE } from '../theme/typography';
 import type { TabParams } from './routes';
@@ -85,7 +86,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const useStyles = createStyles(colors => ({
-  container: { position: 'absolute', left: BAR_MARGIN, right: BAR_MARGIN, bottom: 0 },
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: BAR_MARGIN,
+    ...getBackgroundFade(colors),
+  },
   bar: {
     flexDirection: 'row',
     height: sizes.tabBar,

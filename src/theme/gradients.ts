@@ -9,3 +9,8 @@ export function getBrandGradient(colors: ThemeColors, angleDegrees = 180): ViewS
     backgroundImage: `linear-gradient(${angleDegrees}deg, ${colors.brand}, ${colors.brandDark})`,
   };
 }
+
+/** Fades out the content that scrolls behind a floating control. */
+export function getBackgroundFade({ background }: ThemeColors): ViewStyle {
+  return { backgroundImage: `linear-gradient(${background}00, ${background} 35%)` };
+}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Circle, Path, Svg, Text as SvgText } from 'react-native-svg';
+import { Circle, G, Path, Svg, Text as SvgText } from 'react-native-svg';
 
 import { useCountUp } from '../../hooks/useCountUp';
 import { useColors } from '../../theme/ThemeContext';
@@ -12,6 +12,7 @@ const CENTER = VIEW_SIZE / 2;
 const RADIUS = 66;
 const STROKE_WIDTH = 13;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const PASS_MARK_PATH = `M${CENTER} 3v14`;
 
 interface ScoreRingProps {
   scorePct: number;
@@ -46,13 +47,10 @@ export function ScoreRing({ scorePct, passMarkPct, size, caption }: ScoreRingPro
             transform={`rotate(-90 ${CENTER} ${CENTER})`}
           />
         )}
-        <Path
-          d={`M${CENTER} 2v16`}
-          stroke={colors.onBrand}
-          strokeWidth={3}
-          strokeLinecap="round"
-          transform={`rotate(${passMarkPct * 3.6} ${CENTER} ${CENTER})`}
-        />
+        <G strokeLinecap="round" transform={`rotate(${passMarkPct * 3.6} ${CENTER} ${CENTER})`}>
+          <Path d={PASS_MARK_PATH} stroke={colors.brandDark} strokeWidth={7} />
+          <Path d={PASS_MARK_PATH} stroke={colors.onBrand} strokeWidth={3} />
+        </G>
         <SvgText
           x={CENTER}
           y={caption ? 82 : 89}

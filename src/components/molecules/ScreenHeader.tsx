@@ -35,5 +35,5 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -81,5 +81,5 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
 
 const styles = StyleSheet.create({
   toolbar: { marginLeft: -spacing.sm },
-  benefits: { gap: spacing.lg, marginTop: spacing.sm },
+  benefits: { gap: 20, marginTop: spacing.md },
 });

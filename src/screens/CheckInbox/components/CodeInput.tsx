@@ -52,7 +52,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactE
 
 const useStyles = createStyles(colors => ({
   // iOS sends no touches to a view with an opacity below 0.01.
-  input: { opacity: 0.02, color: colors.background },
+  input: { opacity: 0.02, borderRadius: 14, color: colors.background },
   boxes: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'none' },
   box: {
     flex: 1,

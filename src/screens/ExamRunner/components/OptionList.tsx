@@ -9,6 +9,7 @@ import { useAccount } from '../../../context/AccountContext';
 import type { DraftAnswer } from '../../../domain/activeAttempt';
 import type { Question } from '../../../domain/models';
 import { orderOptions } from '../../../domain/questions';
+import { spacing } from '../../../theme/dimensions';
 import { layout } from '../../../theme/layout';
 
 export function OptionList({
@@ -20,14 +21,14 @@ export function OptionList({
 }): ReactElement {
   const { t } = useTranslation();
   const { exam } = useAccount();
-  const [isBlocked, setIsBlocked] = useState(false);
+  const [blockedKey, setBlockedKey] = useState<string | null>(null);
   const { requiredCount } = question;
   const isMultiSelect = question.type === 'multi';
   const blockedHint = t('runner.selectExactly', { requiredCount });
 
   const selectOption = (key: string): void => {
     const isAccepted = exam.selectOption(key);
-    setIsBlocked(!isAccepted);
+    setBlockedKey(isAccepted ? null : key);
     if (!isAccepted) {
       AccessibilityInfo.announceForAccessibility(blockedHint);
     }
@@ -36,11 +37,8 @@ export function OptionList({
   return (
     <>
       {isMultiSelect && (
-        <View style={layout.splitRow}>
+        <View style={layout.row}>
           <Chip tone="accentSoft" label={t('runner.choose', { requiredCount })} />
-          {isBlocked && (
-            <Chip role="alert" tone="warning" icon={CircleAlertIcon} label={blockedHint} />
-          )}
         </View>
       )}
       <View
@@ -49,17 +47,27 @@ export function OptionList({
         style={styles.options}
       >
         {orderOptions(question, answer.optionOrder).map(({ key, text }) => (
-          <ChoiceRow
-            key={key}
-            role={isMultiSelect ? 'checkbox' : 'radio'}
-            label={text}
-            isSelected={answer.selectedKeys.includes(key)}
-            onPress={() => selectOption(key)}
-          />
+          <View key={key}>
+            <ChoiceRow
+              role={isMultiSelect ? 'checkbox' : 'radio'}
+              label={text}
+              isSelected={answer.selectedKeys.includes(key)}
+              onPress={() => selectOption(key)}
+            />
+            {key === blockedKey && (
+              <View style={styles.hint}>
+                <Chip role="alert" tone="warning" icon={CircleAlertIcon} label={blockedHint} />
+              </View>
+            )}
+          </View>
         ))}
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: 10 } });
+const styles = StyleSheet.create({
+  options: { gap: 10 },
+  // On the tapped option, because the top of a long list can be scrolled out of view.
+  hint: { position: 'absolute', top: -14, right: spacing.md, pointerEvents: 'none' },
+});

@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import PauseIcon from 'lucide-react-native/icons/pause';
 import PlayIcon from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '../../../components/atoms/AppText';
 import { Button } from '../../../components/atoms/Button';
@@ -13,36 +13,40 @@ import { ProgressBar } from '../../../components/atoms/ProgressBar';
 import { SecondaryText } from '../../../components/atoms/SecondaryText';
 import { CountdownChip } from '../../../components/molecules/CountdownChip';
 import { useAccountState } from '../../../context/AccountContext';
-import { countAnswers } from '../../../domain/activeAttempt';
+import { type ActiveAttempt, countAnswers } from '../../../domain/activeAttempt';
 import { useCertification } from '../../../hooks/useCertification';
 import { useRootNavigation } from '../../../navigation/routes';
+import type { AccountState } from '../../../services/account/AccountStore';
 import { createStyles } from '../../../theme/createStyles';
 import { radii } from '../../../theme/dimensions';
 import { layout } from '../../../theme/layout';
+
+interface AttemptSummary extends Pick<ActiveAttempt, 'certificationId' | 'mode' | 'deadlineAt'> {
+  length: number;
+  answeredCount: number;
+}
 
 export function ResumeCard(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useRootNavigation();
-  // Home stays mounted under the runner, where it must not re-render on each answer.
-  const isFocused = useIsFocused();
-  const attempt = useAccountState(state => (isFocused ? state.activeAttempt : null));
-  const { code } = useCertification(attempt?.certificationId);
-  if (!attempt) {
+  // Home stays mounted under the runner, so it subscribes only to the values that it shows.
+  const summary = useAccountState(useShallow(summarizeActiveAttempt));
+  const { code } = useCertification(summary?.certificationId);
+  if (!summary) {
     return null;
   }
 
-  const { length } = attempt.answers;
-  const { answeredCount } = countAnswers(attempt.answers);
+  const { mode, deadlineAt, length, answeredCount } = summary;
   return (
     <Card style={styles.card}>
       <View style={layout.splitRow}>
         <View style={layout.shrink}>
-          <AppText weight="semiBold">{`${t(`modes.${attempt.mode}`)} · ${code}`}</AppText>
+          <AppText weight="semiBold">{`${t(`modes.${mode}`)} · ${code}`}</AppText>
           <SecondaryText>{t('resume.progress', { answeredCount, length })}</SecondaryText>
         </View>
-        {attempt.deadlineAt ? (
-          <CountdownChip deadlineAt={attempt.deadlineAt} tone="neutral" />
+        {deadlineAt ? (
+          <CountdownChip deadlineAt={deadlineAt} tone="neutral" />
         ) : (
           <Chip isLarge icon={PauseIcon} label={t('resume.paused')} />
         )}
@@ -56,6 +60,15 @@ export function ResumeCard(): ReactElement | null {
       />
     </Card>
   );
+}
+
+function summarizeActiveAttempt({ activeAttempt }: AccountState): AttemptSummary | null {
+  if (!activeAttempt) {
+    return null;
+  }
+  const { certificationId, mode, deadlineAt, answers } = activeAttempt;
+  const { answeredCount } = countAnswers(answers);
+  return { certificationId, mode, deadlineAt, length: answers.length, answeredCount };
 }
 
 const useStyles = createStyles(colors => ({

@@ -12,6 +12,7 @@ import { ScreenList } from '../../../components/templates/ScreenList';
 import type { Ranking } from '../../../domain/models';
 import { createStyles } from '../../../theme/createStyles';
 import { radii, spacing } from '../../../theme/dimensions';
+import { getBackgroundFade } from '../../../theme/gradients';
 import { layout } from '../../../theme/layout';
 import { Podium, PODIUM_SIZE } from './Podium';
 import { RankingRow } from './RankingRow';
@@ -28,7 +29,7 @@ export function Leaderboard({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const bottom = useBottomTabBarHeight() + 10;
+  const paddingBottom = useBottomTabBarHeight() + 10;
   const { entries, currentUser, resetsAt } = ranking;
   const listedEntries = entries.slice(PODIUM_SIZE);
 
@@ -65,8 +66,10 @@ export function Leaderboard({
         footerHeight={PINNED_ROW_CLEARANCE}
         onRefresh={onRefresh}
       />
-      <View style={[styles.pinnedRow, { bottom }]}>
-        <RankingRow entry={{ ...currentUser, displayName: t('ranking.you') }} color="onAccent" />
+      <View style={[styles.footer, { paddingBottom }]}>
+        <View style={styles.pinnedRow}>
+          <RankingRow entry={{ ...currentUser, displayName: t('ranking.you') }} color="onAccent" />
+        </View>
       </View>
     </Screen>
   );
@@ -74,10 +77,15 @@ export function Leaderboard({
 
 const useStyles = createStyles(colors => ({
   header: { paddingBottom: 0 },
-  pinnedRow: {
+  footer: {
+    ...getBackgroundFade(colors),
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    padding: spacing.lg,
+  },
+  pinnedRow: {
     paddingHorizontal: spacing.lg + 1,
     borderRadius: radii.card,
     backgroundColor: colors.accent,
