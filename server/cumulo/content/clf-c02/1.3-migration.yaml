@@ -66,7 +66,7 @@
   stem: |-
     A migration leader is assigning an executive owner to each perspective of the AWS Cloud Adoption Framework (AWS CAF).
 
-    Which of these need an owner?
+    Which names belong on the leader's list of perspectives?
   options:
     - key: A
       text: Reliability
@@ -325,11 +325,11 @@
       rationale: Retaining means that the workloads stay in the current data center, but these machines are moving to AWS.
   correct_keys: [C]
   explanation: >-
-    The relocate strategy transfers many servers at once from an on-premises platform to a cloud version of that same platform. Because the virtualization layer does not change, there is no need to rewrite applications or alter operating procedures. It is easily confused with rehost, in which servers leave their original virtualization platform and are converted into Amazon EC2 instances.
+    The relocate strategy, also called hypervisor-level lift and shift, transfers many servers at once from an on-premises platform to a cloud version of that same platform. Because the virtualization layer does not change, there is no need to rewrite applications or alter operating procedures. It is easily confused with rehost, in which servers leave their original virtualization platform and are converted into Amazon EC2 instances.
   keywords: [relocate, virtualization layer, rehost]
   reference:
-    title: About the migration strategies
-    url: https://docs.aws.amazon.com/prescriptive-guidance/latest/large-migration-guide/migration-strategies.html
+    title: Paths to the cloud
+    url: https://docs.aws.amazon.com/prescriptive-guidance/latest/migration-microsoft-workloads-aws/cloud-paths.html
 
 - id: clf-1.3-012
   task_id: "1.3"
@@ -384,8 +384,8 @@
       text: Copy the records to the target with AWS DMS.
       rationale: AWS DMS moves data between different engines and can keep the target current until the application switches over.
     - key: E
-      text: Change the engine type in AWS License Manager.
-      rationale: License Manager tracks how software licenses are used, and it has no ability to turn one database engine into another.
+      text: Create an Aurora read replica of the Oracle database.
+      rationale: A read replica needs a source with a compatible engine, so Aurora PostgreSQL cannot act as a replica of Oracle.
   correct_keys: [A, D]
   explanation: >-
     A move between different database engines is a heterogeneous migration, and it takes two steps. First, the AWS Schema Conversion Tool (AWS SCT), or the schema conversion feature of AWS DMS, translates tables, views and stored procedures for the target engine. Then AWS DMS copies the data. A homogeneous migration, such as Oracle to Oracle, can skip the conversion step.
@@ -421,8 +421,8 @@
     Migration Evaluator is a complimentary service that builds a data-driven business case for moving to AWS. It works from an inventory of on-premises servers and their real utilization, then models several cost scenarios, including the reuse of existing software licenses. It belongs at the start of a migration. AWS Cost Explorer and AWS Compute Optimizer become useful later, once workloads are running on AWS.
   keywords: [Migration Evaluator, business case, utilization]
   reference:
-    title: AWS Pricing/TCO Tools
-    url: https://docs.aws.amazon.com/whitepapers/latest/how-aws-pricing-works/aws-pricingtco-tools.html
+    title: Run discovery tools
+    url: https://docs.aws.amazon.com/wellarchitected/latest/microsoft-workloads-lens/msftcost01-bp01.html
 
 - id: clf-1.3-015
   task_id: "1.3"
@@ -432,7 +432,7 @@
   stem: |-
     A board of directors asks what the company stands to gain from a transformation guided by the AWS Cloud Adoption Framework.
 
-    Which outcomes does the framework name?
+    Which results are among the framework's four key business outcomes?
   options:
     - key: A
       text: Transfer of compliance duties to AWS
@@ -444,11 +444,11 @@
       text: Increased operational efficiency
       rationale: The framework names greater efficiency, which comes from lower operating costs and more productive staff, as a key outcome.
     - key: D
-      text: Fixed yearly technology spending
-      rationale: Cloud adoption makes spending more variable because charges follow usage, so a fixed amount is not a promised result.
+      text: Expanded global reach
+      rationale: Global reach is a general advantage of cloud computing, but it is not one of the four outcomes in AWS CAF.
     - key: E
-      text: Less need for employee training
-      rationale: The framework calls for more learning, and it devotes a whole perspective to developing the skills of the workforce.
+      text: Improved performance efficiency
+      rationale: Performance efficiency is a Well-Architected pillar for designing workloads, and it is not a business outcome in AWS CAF.
   correct_keys: [B, C]
   explanation: >-
     AWS CAF links cloud transformation to four business outcomes: reduced business risk, improved environmental, social and governance (ESG) performance, increased revenue, and increased operational efficiency. They are expressed in the language of executives on purpose. The framework treats technology as the means, and it expects every cloud initiative to be tied to a measurable result of one of these kinds.
@@ -870,11 +870,11 @@
       text: A view of its strengths and weaknesses
       rationale: The assessment examines all six perspectives to show where the university is prepared for the cloud and where it is not.
     - key: B
-      text: Converted schemas for its databases
-      rationale: Schema conversion is a technical task performed later with a tool such as AWS SCT, and no assessment workshop does it.
+      text: A rightsized instance type for each server
+      rationale: Sizing needs measured utilization from a tool such as Migration Evaluator, whereas this assessment examines the organization.
     - key: C
-      text: Test copies of its servers on AWS
-      rationale: Test instances come from a replication service during the migration, while this assessment moves no workloads at all.
+      text: A map of the connections among its servers
+      rationale: Dependency maps come from discovery tools that observe network traffic, and this assessment collects no such data.
     - key: D
       text: A certificate of regulatory compliance
       rationale: The assessment is a planning exercise and not an audit, so it certifies nothing to regulators or other parties.
@@ -949,8 +949,8 @@
     Organizations that lack the skills or the capacity for a migration can bring in people from two sources. AWS Professional Services is the consulting team of AWS itself. The AWS Partner Network is made up of independent companies, including system integrators with a validated migration competency. The two often work together. Documentation, community forums and automated checks are useful, but they are self-service resources.
   keywords: [AWS Professional Services, AWS Partner Network, system integrators]
   reference:
-    title: Creating a directional business case
-    url: https://docs.aws.amazon.com/prescriptive-guidance/latest/application-portfolio-assessment-guide/directional-business-case.html
+    title: Migration Lens, operational excellence in the mobilize phase
+    url: https://docs.aws.amazon.com/wellarchitected/latest/migration-lens/mobilize-ops.html
 
 - id: clf-1.3-032
   task_id: "1.3"
