@@ -247,7 +247,7 @@
 - id: clf-1.4-009
   task_id: "1.4"
   topic: A flawed cost comparison
-  difficulty: hard
+  difficulty: medium
   is_free: false
   stem: |-
     A manager compares the purchase price of one server with three years of charges for a similar Amazon EC2 instance and concludes that on-premises hosting is cheaper.
@@ -258,11 +258,11 @@
       text: It omits the separate fees that AWS charges for power and cooling.
       rationale: AWS has no such fees, because the cost of running its facilities is already included in the instance price.
     - key: B
-      text: It omits the resale value of the instance after three years.
-      rationale: The customer never owns the hardware behind an instance, so there is no asset to sell at the end.
+      text: It omits the hardware maintenance contract for the instance.
+      rationale: AWS repairs and replaces the hardware behind an instance, so the customer needs no maintenance contract for it.
     - key: C
-      text: It omits the setup fee that AWS charges for a new account.
-      rationale: Opening an AWS account costs nothing, so there is no setup fee to add to the cloud side of the comparison.
+      text: It omits the hypervisor license that the instance requires.
+      rationale: The virtualization layer is part of Amazon EC2, so there is no such license to add to the cloud side.
     - key: D
       text: It omits the facility and labor costs of operating the server.
       rationale: The instance price covers space, power, networking and hardware upkeep, whereas the server's purchase price covers none of them.
@@ -454,8 +454,8 @@
     On-premises servers are usually overprovisioned because they must last for years and are hard to upgrade. Matching their specifications one for one is a common reason that a migration saves less than expected. Rightsizing from measured utilization avoids that waste from the first day. Headroom for long-term growth is unnecessary on AWS, since capacity can be added when it is needed.
   keywords: [overprovisioned, Rightsizing, measured utilization]
   reference:
-    title: Right Size Before Migrating
-    url: https://docs.aws.amazon.com/whitepapers/latest/cost-optimization-right-sizing/right-size-before-migrating.html
+    title: Select resource type, size, and number based on data
+    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/cost06-bp02.html
 
 - id: clf-1.4-016
   task_id: "1.4"
@@ -468,16 +468,16 @@
     What is the reason for this advice?
   options:
     - key: A
-      text: Workload needs change over time.
-      rationale: Usage patterns shift and new resources are added, so sizes that were correct two years ago may now be wasteful.
+      text: Workload needs and instance offerings change over time.
+      rationale: Usage patterns shift and new instance types appear, so sizes that were correct two years ago may now be wasteful.
     - key: B
-      text: AWS raises the rate for an instance as it ages.
-      rationale: The hourly rate depends on the instance type and purchasing option, and not on how long an instance has existed.
+      text: On-Demand rates rise and fall with spare AWS capacity.
+      rationale: Spot prices follow the supply of spare capacity, whereas On-Demand Instances are billed at a published, fixed rate.
     - key: C
       text: Instances grow to a larger type when they are busy.
       rationale: An instance keeps its type until the customer changes it, so it never becomes larger on its own.
     - key: D
-      text: Savings Plans require a monthly review.
+      text: Savings Plans discounts lapse without a monthly review.
       rationale: A Savings Plan applies its discount automatically for the whole term, with no review needed to keep it active.
   correct_keys: [A]
   explanation: >-
@@ -514,8 +514,8 @@
     Cloud cost is usage multiplied by rate. Rightsizing lowers the usage, and a Savings Plan lowers the rate in return for a commitment to spend a set amount each hour. The order matters because that commitment is owed even if usage later falls. Eliminating waste first, and then committing to the steady usage that remains, captures both savings in full.
   keywords: [Rightsizing, Savings Plan, commitment]
   reference:
-    title: What are Savings Plans?
-    url: https://docs.aws.amazon.com/savingsplans/latest/userguide/what-is-savings-plans.html
+    title: Build strategies for commitment discounts and volume-based pricing
+    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/fnd06-bp06.html
 
 - id: clf-1.4-018
   task_id: "1.4"
@@ -544,8 +544,8 @@
     A week has 168 hours, and a working week uses fewer than a quarter of them. On-Demand Instances are billed only while they run, so a schedule that stops development and test environments at night and on weekends removes most of their compute cost. Automation makes the saving dependable, because it does not rely on anyone remembering. Attached storage is still billed while an instance is stopped.
   keywords: [On-Demand Instances, schedule, Automation]
   reference:
-    title: Cost optimization design principles
-    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/cost-dp.html
+    title: Instance Scheduler on AWS use cases
+    url: https://docs.aws.amazon.com/solutions/latest/instance-scheduler-on-aws/use-cases.html
 
 - id: clf-1.4-019
   task_id: "1.4"
@@ -582,33 +582,33 @@
 
 - id: clf-1.4-020
   task_id: "1.4"
-  topic: A higher rate but a lower total
-  difficulty: hard
+  topic: What drives an AWS bill
+  difficulty: medium
   is_free: false
   stem: |-
-    An analyst finds that Amazon RDS for PostgreSQL has a higher hourly price than a similar Amazon EC2 instance running PostgreSQL, yet recommends RDS as cheaper overall.
+    A controller is building a first cost model for a customer portal that will move from a data center to AWS.
 
-    Which fact BEST supports the recommendation?
+    Which three kinds of usage are the fundamental drivers of cost on AWS?
   options:
     - key: A
-      text: RDS reduces the labor of administration.
-      rationale: RDS automates backups, patching and failover, and the staff time saved can outweigh the difference in hourly price.
+      text: Compute, storage, and outbound data transfer
+      rationale: The portal will be billed for the time its resources run, the data it keeps and the data it sends out.
     - key: B
-      text: RDS removes the PostgreSQL license fee.
-      rationale: PostgreSQL is open source and has no license fee on either service, so there is nothing to remove.
+      text: Compute, storage, and inbound data transfer
+      rationale: Compute and storage are billed, but data that arrives from the internet is in most cases free of charge.
     - key: C
-      text: RDS includes unlimited storage in its hourly price.
-      rationale: Database storage is billed separately from instance hours on RDS, just as EBS volumes are billed separately on EC2.
+      text: Compute, IAM users, and outbound data transfer
+      rationale: IAM users carry no charge however many there are, and this list leaves out the cost of stored data.
     - key: D
-      text: RDS bills only for the time that queries run.
-      rationale: A provisioned RDS instance is billed for as long as it is running, even when it receives no queries.
+      text: Enabled Regions, storage, and inbound data transfer
+      rationale: Having a Region enabled costs nothing by itself, inbound transfer is generally free, and compute is missing from the list.
   correct_keys: [A]
   explanation: >-
-    The price on the bill is only part of the total cost of ownership. A self-managed database also needs people to install it, patch it, back it up and recover it after failures. A managed service performs those tasks at scale and includes them in its rate. Once operational overhead is counted, the service with the higher hourly price is often the less expensive choice.
-  keywords: [total cost of ownership, managed service, operational overhead]
+    A data center budget is built around things that are owned, whereas an AWS budget is built around things that are consumed. The three fundamental drivers are compute, which is usually billed by running time, storage, which is billed by the gigabyte, and outbound data transfer. Teams that are used to a flat-rate internet connection often overlook the last one. Details vary by service, so an estimate should still check each price list.
+  keywords: [compute, storage, outbound data transfer]
   reference:
-    title: Analyze the total cost of ownership of each component
-    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/cost05-bp03.html
+    title: Key principles of AWS pricing
+    url: https://docs.aws.amazon.com/whitepapers/latest/how-aws-pricing-works/key-principles.html
 
 - id: clf-1.4-021
   task_id: "1.4"
@@ -646,7 +646,7 @@
   difficulty: hard
   is_free: false
   stem: |-
-    Two travel companies each lose half of their website traffic. One owns its data center. The other uses automatically scaled Amazon EC2 On-Demand Instances.
+    Two travel companies each lose half of their traffic and bookings. One owns its data center. The other uses automatically scaled Amazon EC2 On-Demand Instances.
 
     What is MOST likely to happen to their infrastructure cost for each booking?
   options:
@@ -667,41 +667,38 @@
     Fixed costs do not respond to demand, so when business falls, each remaining transaction has to carry a larger share of them. Variable costs fall with activity, which keeps the unit cost roughly stable. This is why usage-based pricing reduces financial risk as well as upfront investment. A company on AWS can shrink its spending in a downturn as readily as it expands during growth.
   keywords: [Fixed costs, Variable costs, unit cost]
   reference:
-    title: Key principles of AWS pricing
-    url: https://docs.aws.amazon.com/whitepapers/latest/how-aws-pricing-works/key-principles.html
+    title: Six advantages of cloud computing
+    url: https://docs.aws.amazon.com/whitepapers/latest/aws-overview/six-advantages-of-cloud-computing.html
 
 - id: clf-1.4-023
   task_id: "1.4"
-  topic: Inputs to an on-premises TCO
-  difficulty: easy
+  topic: Rightsizing an unevenly used server
+  difficulty: hard
   is_free: false
   stem: |-
-    A toy company is comparing the total cost of ownership of its data center with that of AWS.
+    A toy company's inventory application runs continuously on one general purpose Amazon EC2 instance. At peak, it uses 85% of the instance's RAM but only 20% of its CPU.
 
-    Which current expenses are relevant to the comparison?
+    Which change will lower the cost without harming performance?
   options:
     - key: A
-      text: Advertising for the online store
-      rationale: The company would spend the same on advertising wherever its systems were hosted, so it does not affect the comparison.
+      text: Move to a general purpose instance of half the size.
+      rationale: The smaller size halves the RAM along with the vCPUs, so the application would run short of memory at peak.
     - key: B
-      text: Laptops for the software developers
-      rationale: Developers need their own computers under either option, so this IT expense is not part of the hosting decision.
+      text: Move to a compute optimized instance with the same RAM.
+      rationale: This family has more vCPUs for each GiB of memory, so the company would pay for even more idle processors.
     - key: C
-      text: Rent for server floor space
-      rationale: The space is needed only because the company hosts its own equipment, so it is a true cost of staying on premises.
+      text: Move to a memory optimized instance with the same RAM.
+      rationale: This family supplies the same memory with fewer vCPUs, which removes only the capacity that is going unused.
     - key: D
-      text: Card processing fees on web sales
-      rationale: Payment fees depend on sales volume and on the payment provider, and moving the servers would not change them.
-    - key: E
-      text: Staff time spent maintaining hardware
-      rationale: Labor for installing and repairing equipment is part of running a data center, and AWS would take over that work.
-  correct_keys: [C, E]
+      text: Move to a memory optimized instance with the same vCPUs.
+      rationale: Keeping the vCPU count retains the idle processors and adds memory that is not needed, so the price rises.
+  correct_keys: [C]
   explanation: >-
-    A total cost of ownership comparison should include every expense that depends on where the workload runs. For a data center, the main categories are servers, storage, networking, facilities and IT labor. Expenses that would be identical under both options, such as marketing, payment fees and employee devices, can be left out because they do not influence which choice is cheaper.
-  keywords: [total cost of ownership, facilities, IT labor]
+    Rightsizing covers the instance family as well as the size. Within a family, vCPUs and memory shrink together, so a smaller size works only when both are underused. When one resource is nearly full and the other is mostly idle, a family with a different ratio fits better. Here, a memory optimized instance keeps the RAM that the application needs with about half as many vCPUs, at a lower hourly price.
+  keywords: [Rightsizing, instance family, memory optimized]
   reference:
-    title: Detailed business case
-    url: https://docs.aws.amazon.com/prescriptive-guidance/latest/application-portfolio-assessment-guide/detailed-business-case.html
+    title: Select resource type, size, and number based on data
+    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/cost06-bp02.html
 
 - id: clf-1.4-024
   task_id: "1.4"
@@ -720,10 +717,10 @@
       text: AWS applies higher rates during an account's first year.
       rationale: Published prices are the same for new and long-standing customers, and there is no first-year surcharge on any account.
     - key: C
-      text: On-Demand Instances require a deposit at launch.
+      text: On-Demand Instances are billed for a full year in advance.
       rationale: On-Demand Instances have no upfront payment of any kind, and they are billed only for the time that they run.
     - key: D
-      text: The company is paying for its data center and AWS at the same time.
+      text: The data center's fixed costs have not ended yet.
       rationale: AWS charges begin as workloads arrive, while leases and other fixed costs continue until the old environment is shut down.
   correct_keys: [D]
   explanation: >-
@@ -834,14 +831,14 @@
     What must it do?
   options:
     - key: A
-      text: Pay off the remaining value of the old hosts.
-      rationale: AWS owns the hosts and carries their depreciation, so a customer owes nothing for hardware that it stops using.
+      text: Sell its instances in the Reserved Instance Marketplace.
+      rationale: That marketplace is for unwanted Standard Reserved Instances, and an On-Demand customer has no commitment to sell.
     - key: B
       text: Wait for its current contract term to expire.
       rationale: On-Demand Instances have no term, so the laboratory is free to stop using the older generation at any time.
     - key: C
-      text: Buy the processors for AWS to install.
-      rationale: Customers do not supply parts for AWS data centers, because AWS purchases and installs all of the equipment itself.
+      text: Reboot its instances so that AWS upgrades them.
+      rationale: An instance keeps its type through a reboot, so it does not move to a newer generation by itself.
     - key: D
       text: Switch instance types and pay the new type's rate.
       rationale: New processors are offered as new instance types, so adopting them is a configuration change with no capital purchase.
