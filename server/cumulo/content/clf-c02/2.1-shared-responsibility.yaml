@@ -285,14 +285,14 @@
     Which statement is correct?
   options:
     - key: A
-      text: AWS securely decommissions the drive.
-      rationale: AWS owns the hardware and sanitizes or destroys storage media before it is allowed to leave AWS control.
+      text: AWS sanitizes or destroys it as standard practice.
+      rationale: AWS owns the hardware and decommissions all media that held customer data before it is allowed to leave AWS control.
     - key: B
-      text: AWS ships the drive to the bank for disposal.
-      rationale: Drives belong to AWS and may have served many customers, so they are never handed over to one of them.
+      text: AWS destroys it if the bank opens a support case.
+      rationale: Decommissioning is part of how AWS runs its data centers, so it does not depend on a request from any customer.
     - key: C
-      text: The bank sends a technician to erase the drive.
-      rationale: Customers are not admitted to AWS data centers to work on hardware, so the bank cannot erase the drive itself.
+      text: The bank must wipe it remotely before AWS removes it.
+      rationale: Customers work with logical volumes and objects, and they take no part in retiring the physical drives beneath them.
     - key: D
       text: The bank hires an AWS Partner to collect the drive.
       rationale: Partners can help with the customer's side of the model, but they have no role in handling AWS hardware for customers.
@@ -640,8 +640,8 @@
     AWS patches the managed runtime that Lambda supplies, but a function also contains whatever its developer put in the deployment package. Third-party dependencies in that package are the customer's responsibility in the same way as code that the customer wrote. Scanning with Amazon Inspector helps to reveal vulnerable libraries, and the customer then has to update, test and redeploy the function.
   keywords: [managed runtime, deployment package, dependencies]
   reference:
-    title: Understanding the shared responsibility model for Lambda runtime management
-    url: https://docs.aws.amazon.com/lambda/latest/dg/runtime-management-shared.html
+    title: Working with .zip file archives for Python Lambda functions
+    url: https://docs.aws.amazon.com/lambda/latest/dg/python-package.html
 
 - id: clf-2.1-022
   task_id: "2.1"
@@ -892,26 +892,26 @@
   difficulty: easy
   is_free: false
   stem: |-
-    An attacker exploits a flaw in a retailer's application on Amazon EC2 and copies shoppers' records. The AWS infrastructure was not affected.
+    An attacker exploits a flaw in a retailer's own application and takes control of the Amazon EC2 instance that it runs on.
 
-    Which action is the retailer's responsibility?
+    Under the shared responsibility model, who must isolate the instance, and who must fix the flaw?
   options:
     - key: A
-      text: Reviewing data center visitor logs
-      rationale: Facility access records are kept and reviewed by AWS, and they have no bearing on an attack through the application.
+      text: AWS isolates the instance, and the retailer fixes the flaw.
+      rationale: The flaw is indeed for the retailer to fix, but so is containment, because the retailer controls network access to its instance.
     - key: B
-      text: Reinstalling the hypervisor on the host
-      rationale: Customers cannot reach the hypervisor, and the scenario says that the infrastructure beneath the instance was not affected.
+      text: AWS isolates the instance and also fixes the flaw.
+      rationale: AWS responds to incidents in its own infrastructure, and it does not repair the applications that customers deploy.
     - key: C
-      text: Isolating and investigating the instance
-      rationale: The instance and its software are under the retailer's control, so containing and examining them is the retailer's task.
+      text: The retailer isolates the instance and also fixes the flaw.
+      rationale: The instance's security groups and its software are both under the retailer's control, so both tasks belong to the retailer.
     - key: D
-      text: Inspecting other tenants' instances on the host
-      rationale: One customer has no access to the resources of another, and AWS is responsible for keeping tenants separated.
+      text: The retailer isolates the instance, and AWS fixes the flaw.
+      rationale: Isolation is correctly assigned, but AWS patches only the host and hypervisor beneath an instance and not the software inside it.
   correct_keys: [C]
   explanation: >-
     Incident response is divided along the same line as prevention. AWS responds to events that affect its infrastructure, and the customer responds to events in its own applications, accounts and data. That includes containment, investigation, recovery and any legal obligations to the people affected. AWS offers tools and support that can assist, but the customer needs its own response plan.
   keywords: [Incident response, containment, legal obligations]
   reference:
-    title: The shared responsibility model for security
-    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/sec-shared-responsibility.html
+    title: Remediating a potentially compromised Amazon EC2 instance
+    url: https://docs.aws.amazon.com/guardduty/latest/ug/compromised-ec2.html
