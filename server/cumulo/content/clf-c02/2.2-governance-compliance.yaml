@@ -397,7 +397,7 @@
   difficulty: easy
   is_free: false
   stem: |-
-    A florist's website showed browser warnings after the TLS certificate on its load balancer expired. The florist wants future ones issued and renewed automatically.
+    A florist's website showed browser warnings after the TLS certificate on its load balancer expired. The florist wants future certificates to be issued and renewed automatically.
 
     Which service does this?
   options:
@@ -577,7 +577,7 @@
   difficulty: medium
   is_free: false
   stem: |-
-    An aerospace supplier holds designs that are regulated under ITAR. It needs isolated AWS infrastructure that is administered only by vetted American personnel.
+    An aerospace supplier holds designs that are regulated under ITAR. It needs isolated AWS infrastructure that is administered only by vetted US personnel.
 
     Where should it run the workload?
   options:
@@ -1269,8 +1269,8 @@
       text: AWS accepts legal liability for the bureau's data handling.
       rationale: The bureau remains accountable for how it collects and uses data, regardless of where that data is hosted.
     - key: C
-      text: Regulators waive audits for workloads in the cloud.
-      rationale: The same laws and standards apply in the cloud, so the bureau will still be audited on its own controls.
+      text: AWS certifications extend to the bureau's own applications.
+      rationale: AWS certifications cover only the AWS side of the environment, so the bureau will still be audited on its own controls.
     - key: D
       text: Activity and configuration evidence can be collected automatically.
       rationale: Services such as CloudTrail and AWS Config record evidence continuously, which replaces much of the manual gathering before an audit.
@@ -1346,7 +1346,7 @@
   keywords: [AWS account, isolation boundary, multi-account strategy]
   reference:
     title: Separate workloads using accounts
-    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/sec_securely_operate_multi_accounts.html
+    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/sec01-bp01.html
 
 - id: clf-2.2-045
   task_id: "2.2"
@@ -1405,7 +1405,7 @@
       rationale: GuardDuty is the threat detection service, which analyzes account and network activity for signs of an attack.
   correct_keys: [B, E]
   explanation: >-
-    The names of AWS security services rarely reveal their purpose, so it helps to attach one phrase to each. Amazon GuardDuty is threat detection, and AWS Shield is DDoS protection. Amazon Inspector is vulnerability scanning, Amazon Macie is sensitive data discovery, and AWS Artifact is compliance documents. Many exam questions can be answered by matching the need in the scenario to one of these phrases.
+    The names of AWS security services rarely reveal their purpose, so it helps to attach one phrase to each. Amazon GuardDuty is threat detection, and AWS Shield is DDoS protection. Amazon Inspector is vulnerability scanning, Amazon Macie is sensitive data discovery, and AWS Artifact is compliance documents. The services complement one another, so turning on one of them does not cover the purpose of another.
   keywords: [threat detection, DDoS protection, vulnerability scanning, sensitive data discovery]
   reference:
     title: Security, identity, and compliance services
