@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from pydantic import AwareDatetime, NonNegativeInt
-from sqlalchemy import delete
+from sqlalchemy import delete, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cumulo.entitlements.service import grant_premium
@@ -58,3 +58,9 @@ async def set_weekly_xp(db: AsyncSession, user: UserRow, xp: int, now: datetime)
     await db.execute(delete(WeeklyScoreRow).filter_by(user_id=user.id, week_start=week_start))
     if xp > 0:
         await add_weekly_xp(db, user.id, xp, now)
+
+
+async def delete_all_accounts(db: AsyncSession) -> None:
+    # Waits for requests in progress, whose row locks could deadlock with the cascade.
+    await db.execute(text("LOCK TABLE users"))
+    await db.execute(delete(UserRow))

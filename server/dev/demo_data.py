@@ -58,5 +58,9 @@ async def seed_demo_data(db: AsyncSession, now: datetime) -> None:
     for seed in build_test_logins(now):
         if await find_user_by_email(db, seed.email) is None:
             await seed_account(db, seed, now)
+    await seed_ranking(db, now)
+
+
+async def seed_ranking(db: AsyncSession, now: datetime) -> None:
     for index, handle in enumerate(RANKING_HANDLES.split()):
         await seed_account(db, build_ranking_seed(index, handle), now)

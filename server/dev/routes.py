@@ -1,4 +1,4 @@
-"""Routes with which end-to-end tests set the server's clock and seed an account."""
+"""Routes with which end-to-end tests set the server's clock and its accounts."""
 
 from fastapi import APIRouter
 from pydantic import AwareDatetime
@@ -7,7 +7,8 @@ from cumulo.auth.schemas import SignInResponse
 from cumulo.auth.sessions import create_session
 from cumulo.dependencies import Database, Now
 from cumulo.schemas import ApiModel
-from dev.accounts import AccountSeed, seed_account
+from dev.accounts import AccountSeed, delete_all_accounts, seed_account
+from dev.demo_data import seed_ranking
 from dev.stand_ins import AdjustableClock
 
 
@@ -25,5 +26,13 @@ def create_dev_router(clock: AdjustableClock) -> APIRouter:
     @router.post("/accounts")
     async def create_or_update_account(body: AccountSeed, db: Database, now: Now) -> SignInResponse:
         return await create_session(db, await seed_account(db, body, now), now)
+
+    @router.delete("/accounts", status_code=204)
+    async def delete_accounts(db: Database) -> None:
+        await delete_all_accounts(db)
+
+    @router.post("/ranking", status_code=204)
+    async def fill_ranking(db: Database, now: Now) -> None:
+        await seed_ranking(db, now)
 
     return router

@@ -1,0 +1,56 @@
+import { defineConfig } from '@playwright/test';
+
+import {
+  findChromium,
+  getOutputDirectory,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+  ROOT_DIRECTORY,
+  SERVER_PORT,
+  SERVER_URL,
+} from './support/environment';
+
+const viteOptions = [
+  '--config dev/preview/vite.config.mts',
+  `--outDir "${getOutputDirectory('e2e-preview')}"`,
+  '--logLevel error',
+].join(' ');
+
+export default defineConfig({
+  outputDir: getOutputDirectory('e2e-results'),
+  // The server's clock and accounts are global.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    // Animations never end while the device's clock is fixed.
+    contextOptions: { reducedMotion: 'reduce' },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking'] },
+  },
+  webServer: [
+    {
+      name: 'API',
+      command: `poetry -C server run python -m dev.end_to_end ${SERVER_PORT}`,
+      cwd: ROOT_DIRECTORY,
+      url: `${SERVER_URL}/health`,
+      timeout: 180_000,
+      gracefulShutdown: { signal: 'SIGINT', timeout: 30_000 },
+    },
+    {
+      name: 'Preview',
+      command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions} --port ${PREVIEW_PORT}`,
+      cwd: ROOT_DIRECTORY,
+      env: { PREVIEW_SERVER_URL: SERVER_URL },
+      url: PREVIEW_URL,
+      timeout: 180_000,
+    },
+  ],
+});
