@@ -14,6 +14,14 @@ class CodePurpose(StrEnum):
 
     SIGN_IN = auto()
     ACCOUNT_DELETION = auto()
+    BACK_OFFICE_SIGN_IN = auto()
+
+
+class SessionScope(StrEnum):
+    """Where a session token is accepted."""
+
+    API = auto()
+    BACK_OFFICE = auto()
 
 
 class QuestionType(StrEnum):

@@ -4,6 +4,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cumulo.auth.schemas import SignInResponse
+from cumulo.enums import SessionScope
 from cumulo.errors import AccountDeletedError, UnauthorizedError
 from cumulo.models import SessionRow, UserRow
 from cumulo.profiles.schemas import Profile
@@ -14,17 +15,26 @@ IDLE_TIMEOUT = timedelta(days=30)
 EXTENSION_INTERVAL = timedelta(hours=1)
 
 
-async def create_session(db: AsyncSession, user: UserRow, now: datetime) -> SignInResponse:
+async def create_session(
+    db: AsyncSession, user: UserRow, now: datetime, scope: SessionScope = SessionScope.API
+) -> SignInResponse:
     token = generate_token()
     db.add(
-        SessionRow(token_hash=hash_secret(token), user_id=user.id, expires_at=now + IDLE_TIMEOUT)
+        SessionRow(
+            token_hash=hash_secret(token),
+            user_id=user.id,
+            scope=scope,
+            expires_at=now + IDLE_TIMEOUT,
+        )
     )
     return SignInResponse(session_token=token, profile=Profile.model_validate(user))
 
 
-async def authenticate_session(db: AsyncSession, token: str, now: datetime) -> UserRow:
+async def authenticate_session(
+    db: AsyncSession, token: str, now: datetime, scope: SessionScope = SessionScope.API
+) -> UserRow:
     """Return the user of `token`. Call it before any write, since extending the session commits."""
-    has_token = SessionRow.token_hash == hash_secret(token)
+    has_token = (SessionRow.token_hash == hash_secret(token)) & (SessionRow.scope == scope)
     result = await db.execute(
         select(SessionRow.expires_at, UserRow).outerjoin_from(SessionRow, UserRow).where(has_token)
     )

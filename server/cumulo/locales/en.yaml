@@ -5,6 +5,10 @@ mail:
     link_intro: Open this link on the phone where you started signing in.
     link_label: Sign in to Cumulo
     code_intro: 'Or type this code in the app:'
+  back_office_sign_in:
+    subject: Sign in to the Cumulo back office
+    heading: Ready to edit?
+    code_intro: 'Type this code on the sign-in page of the back office:'
   account_deletion:
     subject: Confirm the deletion of your Cumulo account
     heading: Delete your account?
@@ -35,7 +39,7 @@ link:
   open_app: Open Cumulo
   incomplete: This link is incomplete, so it can't open the app.
   code_heading: Or use the code
-  code_text: Go back to Cumulo on your phone and type the six-digit code from the same e-mail.
+  code_text: Go back to Cumulo on your phone and type the six-digit code from the same message.
   expiry: The link and the code work for 10 minutes. After that, ask for a new e-mail in the app.
 
 deletion:

@@ -5,6 +5,10 @@ mail:
     link_intro: Abre este enlace en el teléfono donde pediste iniciar sesión.
     link_label: Iniciar sesión en Cumulo
     code_intro: 'O escribe este código en la app:'
+  back_office_sign_in:
+    subject: Inicia sesión en el panel de edición de Cumulo
+    heading: ¿Editamos?
+    code_intro: 'Escribe este código en la página de inicio de sesión del panel de edición:'
   account_deletion:
     subject: Confirma la eliminación de tu cuenta de Cumulo
     heading: ¿Eliminar tu cuenta?

@@ -5,6 +5,10 @@ mail:
     link_intro: Abra este link no celular em que você pediu para entrar.
     link_label: Entrar no Cumulo
     code_intro: 'Ou digite este código no app:'
+  back_office_sign_in:
+    subject: Entre no painel de edição do Cumulo
+    heading: Vamos editar?
+    code_intro: 'Digite este código na página de acesso do painel de edição:'
   account_deletion:
     subject: Confirme a exclusão da sua conta do Cumulo
     heading: Excluir sua conta?
@@ -44,7 +48,7 @@ deletion:
   scope: Isso exclui seu perfil, tentativas, erros, XP, posições no ranking, chaves de acesso e explicações de IA. Não é possível desfazer.
   subscription: Excluir a conta não cancela uma assinatura. Cancele-a separadamente na App Store ou no Google Play.
   email_label: E-mail da sua conta
-  send_code: Enviar código por e-mail
+  send_code: Enviar código
   code_title: Confira sua caixa de entrada
   code_sent: Enviamos um código para
   code_label: Código de seis dígitos

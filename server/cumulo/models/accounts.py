@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from cumulo.enums import CodePurpose, EntitlementSource, Locale
+from cumulo.enums import CodePurpose, EntitlementSource, Locale, SessionScope
 from cumulo.models.base import Base, CertificationId, GeneratedId, UserId
 
 
@@ -33,6 +33,7 @@ class SessionRow(Base):
     user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
+    scope: Mapped[SessionScope]
     expires_at: Mapped[datetime]
 
 
