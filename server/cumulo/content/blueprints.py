@@ -14,7 +14,7 @@ class DomainBlueprint(BaseModel):
     name: str
     weight_pct: int
     target_question_count: int
-    task_ids: list[str]
+    task_name_by_id: dict[str, str]
 
 
 class Blueprint(BaseModel):
@@ -29,7 +29,7 @@ class Blueprint(BaseModel):
 
     @property
     def domain_id_by_task_id(self) -> dict[str, str]:
-        return {task_id: domain.id for domain in self.domains for task_id in domain.task_ids}
+        return {task_id: domain.id for domain in self.domains for task_id in domain.task_name_by_id}
 
 
 @cache

@@ -16,7 +16,7 @@ from pydantic import (
 
 from cumulo.content.blueprints import get_blueprint_of_question
 from cumulo.enums import Difficulty
-from cumulo.schemas import MAX_OPTION_COUNT, ContentId, require_unique_keys
+from cumulo.schemas import MAX_OPTION_COUNT, ContentId, VersionNumber, require_unique_keys
 
 MIN_OPTION_COUNT = 4
 
@@ -39,6 +39,12 @@ def refuse_option_reference(text: str) -> str:
     if match := OPTION_REFERENCE.search(text):
         raise ValueError(f'"{match[0]}" refers to a letter or position, but options are shuffled')
     return text
+
+
+def compile_keyword_pattern(keywords: list[str]) -> re.Pattern[str]:
+    """Match any of `keywords` as whole words, in one group. The longest wins an overlap."""
+    alternatives = "|".join(map(re.escape, sorted(keywords, key=len, reverse=True)))
+    return re.compile(rf"(?<!\w)({alternatives})(?!\w)", re.IGNORECASE)
 
 
 def require_https_url(url: str) -> str:
@@ -86,6 +92,8 @@ class QuestionContent(ContentModel):
     keywords: list[Text] = Field(min_length=2, max_length=5)
     reference: ReferenceContent
     retired: bool = False
+    # Set in a download, so that its upload can detect a later edit. It is not content.
+    version: VersionNumber | None = Field(default=None, exclude=True)
 
     @field_validator("id")
     @classmethod
@@ -127,8 +135,7 @@ class QuestionContent(ContentModel):
     ) -> list[str]:
         if "explanation" in info.data:
             for keyword in keywords:
-                pattern = rf"(?<!\w){re.escape(keyword)}(?!\w)"
-                if not re.search(pattern, info.data["explanation"], re.IGNORECASE):
+                if not compile_keyword_pattern([keyword]).search(info.data["explanation"]):
                     raise ValueError(f'"{keyword}" is not in the explanation as whole words')
         return keywords
 
