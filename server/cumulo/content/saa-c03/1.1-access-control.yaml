@@ -151,8 +151,8 @@
     A service control policy (SCP) sets the maximum permissions for every user and role in the member accounts beneath it, including administrators. A Deny statement with the aws:RequestedRegion condition key blocks calls to unapproved Regions, and a NotAction list exempts global services whose endpoints are hosted elsewhere. Attached at the root, the policy also applies to accounts that join later. Detective tools only report afterward.
   keywords: [service control policy, "aws:RequestedRegion", NotAction]
   reference:
-    title: Service control policies (SCPs)
-    url: https://docs.aws.amazon.com/organizations/latest/userguide/orgs_manage_policies_scps.html
+    title: SCP syntax
+    url: https://docs.aws.amazon.com/organizations/latest/userguide/orgs_manage_policies_scps_syntax.html
 
 - id: saa-1.1-006
   task_id: "1.1"
@@ -318,8 +318,8 @@
       text: Create an IAM group for each job, move the policies to the groups, and put each user in one group.
       rationale: A job change becomes a change of membership, which removes the old permissions and grants the new ones together.
     - key: B
-      text: Create one IAM user for each job and share its credentials among the people who do that job.
-      rationale: Shared credentials make it impossible to tell who did what, and they must be changed whenever someone moves on.
+      text: Create an organizational unit for each job, move the policies to the units, and put each user in one unit.
+      rationale: An organizational unit in AWS Organizations contains accounts rather than IAM users, and IAM policies cannot be attached to it.
     - key: C
       text: Create an inline policy for each job and copy it to every user who currently does that job.
       rationale: Inline copies still have to be added and removed user by user, which is how the leftover permissions arose.
@@ -366,7 +366,7 @@
 
 - id: saa-1.1-013
   task_id: "1.1"
-  topic: Administrator denied in a nested OU
+  topic: An administrator who cannot create a table
   difficulty: hard
   is_free: false
   stem: |-
@@ -621,8 +621,8 @@
       text: Replace the policy with the PowerUserAccess AWS managed policy and monitor for errors.
       rationale: PowerUserAccess still allows almost every action outside identity management, which is far more than the tool needs.
     - key: B
-      text: Remove the policy, and add actions one at a time as the tool reports access denied errors.
-      rationale: This eventually reaches a narrow policy, but only through many rounds of failures in a tool that is in use.
+      text: Build a policy from the role's configuration history in AWS Config and refine it.
+      rationale: AWS Config records changes to the role and its policies, not the operations that the tool called while using the role.
     - key: C
       text: Download the IAM credential report and build a policy from the role's entry.
       rationale: The credential report covers the passwords and keys of IAM users and contains neither roles nor the actions they called.
@@ -741,11 +741,11 @@
       text: Attach an SCP that denies all root user actions, and detach it when a repair is needed.
       rationale: The SCP limits what root users can do, but all 300 passwords and MFA devices would still exist and need safekeeping.
     - key: B
-      text: Store the root passwords in AWS Secrets Manager, and let only the security team read them.
-      rationale: This changes where the credentials are kept, but every member account would still have a standing root password.
+      text: Deny root user actions with an SCP, and use an AdministratorAccess permission set for repairs.
+      rationale: The root credentials would still exist, and a bucket policy that denies everyone also blocks the permission set's role.
     - key: C
-      text: Deactivate the root MFA devices, and make repairs with OrganizationAccountAccessRole.
-      rationale: The root passwords would remain with less protection, and a bucket policy that denies everyone also blocks this administrator role.
+      text: Turn on centralized root access, delete the credentials, and use OrganizationAccountAccessRole.
+      rationale: The root credentials would be gone, but this is an ordinary administrator role, which the faulty bucket policy also locks out.
     - key: D
       text: Turn on centralized root access, delete the credentials, and use privileged sessions.
       rationale: Member accounts are left with no root sign-in, while a short, task-scoped root session can still unlock a bucket.
@@ -960,8 +960,8 @@
       text: Put the template in a read-only S3 bucket and grant the scientists cloudformation:*.
       rationale: Without a service role, CloudFormation acts with the caller's permissions, so it could not create the EC2 and RDS resources.
     - key: D
-      text: Let the scientists create any stack by passing an administrator service role.
-      rationale: The stacks would deploy, but the scientists could submit any template and have it run with administrator permissions.
+      text: Let the scientists pass CloudFormation a service role that can create EC2 and RDS resources.
+      rationale: The approved stack would deploy, but the scientists could also submit any other EC2 or RDS template to run with that role.
   correct_keys: [A]
   explanation: >-
     AWS Service Catalog lets administrators publish approved CloudFormation templates as products in a portfolio. A launch constraint names an IAM role that Service Catalog assumes to create the resources, so end users need no permissions for the underlying services. Users can launch only what is in the portfolio. Without that constraint, products are provisioned with each user's own credentials.
@@ -1080,8 +1080,8 @@
       text: Attach an inline policy to each user with that user's prefix in the resource ARN.
       rationale: The isolation is correct, but the school would have to create and maintain hundreds of nearly identical policies.
     - key: C
-      text: Name the group as the principal in a bucket policy that covers all prefixes.
-      rationale: A group cannot be a principal in a bucket policy, and access to all prefixes would expose everyone's work.
+      text: Name the group as the principal in a bucket policy with ${aws:username} in the resource ARN.
+      rationale: The variable is right, but an IAM group cannot be a principal, so Amazon S3 would reject the bucket policy.
     - key: D
       text: Create an S3 access point for each user that is limited to that user's prefix.
       rationale: This can separate the students, but each enrollment would need another access point with a policy of its own.
@@ -1147,10 +1147,10 @@
       rationale: AD Connector is a proxy that forwards authentication requests to the data center and hosts no directory of its own.
     - key: C
       text: Create an Amazon Cognito user pool and import the domain users from a file.
-      rationale: Imported users would need new passwords, and a user pool provides application sign-in rather than a portal for AWS accounts.
+      rationale: Imported users are copies that do not follow changes in the domain, and a user pool offers no portal for AWS accounts.
     - key: D
-      text: Create IAM users whose names match the domain user names in each account.
-      rationale: Matching names creates no link to Active Directory, so staff would have separate passwords in all 20 accounts.
+      text: Register the domain controllers' LDAP endpoint as an identity provider in IAM.
+      rationale: An IAM identity provider uses SAML or OpenID Connect, so IAM cannot authenticate staff directly against an LDAP endpoint.
     - key: E
       text: Select Active Directory as the identity source in AWS IAM Identity Center.
       rationale: Identity Center then authenticates through the connected directory and shows each person's assigned accounts in one access portal.
@@ -1159,8 +1159,8 @@
     AWS IAM Identity Center can use Active Directory as its identity source through AWS Directory Service. AD Connector is the lightweight choice: it redirects requests to existing domain controllers and caches no directory information. AWS Managed Microsoft AD is a real directory with its own domain controllers, and it is the choice when you need trusts with several domains or directory-aware workloads in AWS.
   keywords: [AWS IAM Identity Center, identity source, AD Connector, AWS Managed Microsoft AD]
   reference:
-    title: AD Connector
-    url: https://docs.aws.amazon.com/directoryservice/latest/admin-guide/directory_ad_connector.html
+    title: Connect a self-managed directory in Active Directory to IAM Identity Center
+    url: https://docs.aws.amazon.com/singlesignon/latest/userguide/connectonpremad.html
 
 - id: saa-1.1-039
   task_id: "1.1"
@@ -1392,8 +1392,8 @@
       text: Reset the console password of the IAM user.
       rationale: The password and the access key are independent credentials, so the key would keep working after a password reset.
     - key: B
-      text: Rewrite the repository's history to remove the commit.
-      rationale: The key has been public for two days and may have been copied, so hiding it does not stop its use.
+      text: Register an MFA device for the IAM user.
+      rationale: Registering a device protects console sign-in, but requests that are signed with the access key are not asked for a code.
     - key: C
       text: Deactivate the exposed access key in IAM.
       rationale: AWS rejects requests that are signed with an inactive key, no matter who holds a copy of it.
@@ -1512,8 +1512,8 @@
     Which combination of actions will meet these requirements?
   options:
     - key: A
-      text: Change the root user email address to a company-wide mailing list.
-      rationale: Notices would be seen, but every employee, including the security team, would receive the root password reset messages.
+      text: Set the account's alternate operations contact to a list of the administrators.
+      rationale: The administrators would receive operational notices, but password recovery messages would still go only to the absent employee's address.
     - key: B
       text: Change the root user email address to a list of the administrators.
       rationale: A restricted, company-managed list keeps recovery messages available when one person is away and hides them from everyone else.
@@ -1524,8 +1524,8 @@
       text: Set the account's alternate security contact to the security team's list.
       rationale: AWS sends security notices to this contact as well, and the contact gains no ability to recover the root user.
     - key: E
-      text: Forward all mail for the root user email address to the security team's list.
-      rationale: Forwarding everything would also deliver password reset links, giving the team the ability that it must not have.
+      text: Add the security team's list as a second root user email address.
+      rationale: The root user has exactly one email address, and whoever reads that address receives the password reset links.
   correct_keys: [B, D]
   explanation: >-
     Whoever reads the root user email address can start a password reset, so it should be a company-managed distribution list with few members rather than one person's mailbox. Alternate contacts for security, billing and operations let AWS send each kind of notice to the right team as well. They receive messages only and have no sign-in or recovery rights in the account.
