@@ -115,8 +115,8 @@
     Amazon CloudFront suits popular files that many people download unchanged. AWS does not charge for data transfer from an S3 origin to CloudFront, and a cache hit at an edge location creates no S3 request at all. The studio pays CloudFront delivery rates instead, which are generally lower at this volume. Acceleration and replication improve latency only by adding charges.
   keywords: [Amazon CloudFront, cache hit, edge location]
   reference:
-    title: What is Amazon CloudFront?
-    url: https://docs.aws.amazon.com/AmazonCloudFront/latest/DeveloperGuide/Introduction.html
+    title: Use various origins with CloudFront distributions
+    url: https://docs.aws.amazon.com/AmazonCloudFront/latest/DeveloperGuide/DownloadDistS3AndCustomOrigins.html
 
 - id: saa-4.4-005
   task_id: "4.4"
@@ -282,8 +282,8 @@
     Which change will lower the bill while meeting these requirements?
   options:
     - key: A
-      text: Add a geographic restriction that allows only the United States and Europe.
-      rationale: This would cut the delivery cost by blocking the other viewers entirely, but they must still be able to watch.
+      text: Turn on automatic compression in the cache behavior for the videos.
+      rationale: CloudFront compresses text and similar file types but not video, so the number of billed bytes would stay the same.
     - key: B
       text: Turn on Origin Shield in the Region that is closest to the origin.
       rationale: Origin Shield reduces origin fetches for an extra fee and does nothing about the rates charged for delivery to viewers.
@@ -298,8 +298,8 @@
     CloudFront delivery rates depend on the geography of the edge location that answers a request. A price class limits a distribution to the cheaper groups of locations, and Price Class 100 centers on North America and Europe. Viewers elsewhere are still served, but from farther away. A geographic restriction is different: it is an access control that refuses requests from the excluded countries.
   keywords: [edge location, price class, geographic restriction]
   reference:
-    title: Distribution settings
-    url: https://docs.aws.amazon.com/AmazonCloudFront/latest/DeveloperGuide/DownloadDistValuesGeneral.html
+    title: DistributionConfig
+    url: https://docs.aws.amazon.com/cloudfront/latest/APIReference/API_DistributionConfig.html
 
 - id: saa-4.4-011
   task_id: "4.4"
@@ -328,38 +328,38 @@
     Data transfer between EC2 instances is free when they use private IP addresses within one Availability Zone. Traffic that crosses zones is billed per GB on both the sending and the receiving side. Spreading instances across zones buys resilience, which a repeatable batch job does not need, so placing a chatty cluster in one zone removes the charge altogether.
   keywords: [private IP addresses, Availability Zone]
   reference:
-    title: Understanding data transfer charges
-    url: https://docs.aws.amazon.com/cur/latest/userguide/cur-data-transfers-charges.html
+    title: ADVCOST03-BP02 Implement Availability Zone affinity across the RTB data path
+    url: https://docs.aws.amazon.com/wellarchitected/latest/video-streaming-advertising-lens/advcost03-bp02.html
 
 - id: saa-4.4-012
   task_id: "4.4"
-  topic: Unexpected charges within one zone
+  topic: Uploading to S3 from a data center
   difficulty: medium
   is_free: false
   stem: |-
-    A publisher runs an indexing server and a search server on Amazon EC2 instances in different subnets of the same VPC and the same Availability Zone. The indexing server sends 30 TB each month to the search server's Elastic IP address. The company expected this traffic to be free, but the bill lists it as regional data transfer.
+    A seismic survey company has a 10 Gbps AWS Direct Connect dedicated connection with a private virtual interface to one VPC. Servers in its data center will start uploading 400 TB each month to Amazon S3. The uploads must travel over the Direct Connect connection. The company owns a public IP range and has no requirement to use private addresses for this traffic.
 
-    What should a solutions architect do to eliminate the charge?
+    Which solution meets these requirements MOST cost-effectively?
   options:
     - key: A
-      text: Configure the indexing server to connect to the search server's private IP address.
-      rationale: Traffic that uses private addresses inside one Availability Zone is free, even when the instances are in different subnets.
+      text: Add a public virtual interface, and upload to the Regional S3 endpoint.
+      rationale: The uploads reach Amazon S3 over the existing port, with no endpoint or gateway in the path that charges for each GB.
     - key: B
-      text: Move both instances into the same subnet and keep the current connection settings.
-      rationale: Subnet boundaries do not affect the price, and traffic addressed to the Elastic IP address would still be billed.
+      text: Add a gateway VPC endpoint for Amazon S3, and upload through the VPC.
+      rationale: A gateway endpoint is free, but it does not carry traffic that enters the VPC from an on-premises network.
     - key: C
-      text: Replace the Elastic IP address with an automatically assigned public IPv4 address.
-      rationale: Traffic to any public IPv4 address is charged in the same way, whether the address is elastic or automatically assigned.
+      text: Add an interface VPC endpoint for Amazon S3, and upload through the VPC.
+      rationale: This works over the private virtual interface, but the endpoint would bill for every hour and for all 400 TB that it processes.
     - key: D
-      text: Move both instances into a cluster placement group and keep the current connection settings.
-      rationale: A cluster placement group lowers latency between instances, but it does not change how traffic to a public address is billed.
+      text: Add a transit gateway with a NAT gateway behind it, and upload through both.
+      rationale: This needs a transit virtual interface, and both gateways would apply a data processing charge to all 400 TB.
   correct_keys: [A]
   explanation: >-
-    The address that a client uses affects what the traffic costs. Data sent to another instance's public IPv4 address or Elastic IP address is billed as regional data transfer even if both instances share an Availability Zone. The same data sent to the private IP address within that zone is free. Internal services should therefore find each other through private addresses or private DNS names.
-  keywords: [Elastic IP address, regional data transfer, private IP address]
+    AWS Direct Connect does not charge for data that is sent into AWS, so the cost of an upload depends on what else is in the path. A public virtual interface reaches public service endpoints such as Amazon S3 directly, without using the internet. An interface VPC endpoint is the choice when on-premises clients must use private addresses, but it adds a data processing charge. A gateway endpoint serves only its own VPC.
+  keywords: [public virtual interface, interface VPC endpoint, data processing charge]
   reference:
-    title: Amazon EC2 instance IP addressing
-    url: https://docs.aws.amazon.com/AWSEC2/latest/UserGuide/using-instance-addressing.html
+    title: What is Direct Connect?
+    url: https://docs.aws.amazon.com/directconnect/latest/UserGuide/Welcome.html
 
 - id: saa-4.4-013
   task_id: "4.4"
@@ -516,36 +516,36 @@
 
 - id: saa-4.4-018
   task_id: "4.4"
-  topic: Too many requests reaching an origin
+  topic: Outbound internet access for 50 VPCs
   difficulty: medium
   is_free: false
   stem: |-
-    A retailer uses Amazon CloudFront in front of an image server in its own data center, where it pays for outbound bandwidth by the GB. An image never changes after it is published and varies only by a width query string parameter. Links also carry unique campaign tracking parameters. The cache policy includes all query strings and has a 5-minute TTL. Most requests reach the origin.
+    A retailer has 50 workload VPCs in one Region that are already attached to a transit gateway. Each VPC has two zonal NAT gateways, through which instances with only private IPv4 addresses download about 20 GB a month from the internet. The retailer wants to delete these 100 gateways and provide the same access through one new egress VPC that has an internet gateway.
 
-    Which combination of changes will reduce the bandwidth bill the MOST?
+    Which combination of steps will lower the cost and preserve the internet access?
   options:
     - key: A
-      text: Add the User-Agent header to the cache key.
-      rationale: This header has thousands of values, so CloudFront would store more copies of each image and miss the cache more often.
+      text: Create a private NAT gateway in each of two zones of the egress VPC.
+      rationale: A private NAT gateway has no public address, and an internet gateway drops the traffic that comes from one.
     - key: B
-      text: Include only the width parameter in the cache key.
-      rationale: Requests that differ only in their tracking parameters then share one cached object instead of each causing an origin fetch.
+      text: Create a public NAT gateway in each of two zones of the egress VPC.
+      rationale: Two shared gateways translate the private addresses of all 50 VPCs, which removes 98 hourly charges.
     - key: C
-      text: Schedule a wildcard invalidation of the image path every night.
-      rationale: An invalidation discards cached images that are still correct, which forces CloudFront to download them from the origin again.
+      text: Route outbound and return traffic between the VPCs over new peering connections.
+      rationale: Peering has no processing fee, but a VPC cannot use the NAT gateway or the internet gateway of its peer.
     - key: D
-      text: Forward all viewer headers with an origin request policy.
-      rationale: An origin request policy changes what is sent to the origin on a miss, not how often a miss happens.
+      text: Create an egress-only internet gateway for both zones of the egress VPC.
+      rationale: This gateway is free, but it carries only IPv6 traffic, and the instances have only IPv4 addresses.
     - key: E
-      text: Raise the TTL values in the cache policy to one year.
-      rationale: The images never change, so edge locations can keep serving them without returning to the origin every five minutes.
+      text: Route outbound and return traffic between the VPCs over the transit gateway.
+      rationale: Only the egress VPC needs a new attachment, and the processing fee for about 1 TB a month is small.
   correct_keys: [B, E]
   explanation: >-
-    Origin cost falls as the cache hit ratio rises. The cache key should contain only the values that change the response, because each additional query string, header or cookie splits one object into many cached variants. A long TTL then keeps immutable objects at the edge. Values that the origin needs only for logging can be forwarded by an origin request policy without entering the key.
-  keywords: [cache hit ratio, cache key, TTL]
+    Lightly used NAT gateways in many VPCs are mostly fixed cost. With centralized egress, each workload VPC sends its default route to a transit gateway, which forwards the traffic to shared public NAT gateways. VPC peering cannot serve this purpose, because it does not give access to a peer's gateways. The transit gateway adds a data processing charge, so a VPC with very heavy internet traffic can be cheaper with NAT gateways of its own.
+  keywords: [centralized egress, transit gateway, data processing charge]
   reference:
-    title: Increase the proportion of requests that are served directly from the CloudFront caches
-    url: https://docs.aws.amazon.com/AmazonCloudFront/latest/DeveloperGuide/cache-hit-ratio.html
+    title: Using the NAT gateway for centralized IPv4 egress
+    url: https://docs.aws.amazon.com/whitepapers/latest/building-scalable-secure-multi-vpc-network-infrastructure/using-nat-gateway-for-centralized-egress.html
 
 - id: saa-4.4-019
   task_id: "4.4"
@@ -654,8 +654,8 @@
       text: Turn on source IP stickiness for the target group.
       rationale: Stickiness returns a client to the same target, but that target can still be in a different zone from the node.
     - key: B
-      text: Move all of the targets into one Availability Zone.
-      rationale: With every target in one zone, the service would stop when that zone failed, which breaks the availability requirement.
+      text: Turn on Availability Zone DNS affinity for the load balancer.
+      rationale: Affinity steers only clients that use the Route 53 Resolver in a VPC, and each node would still forward to every zone.
     - key: C
       text: Turn off cross-zone load balancing for the target group.
       rationale: Each node then forwards only to targets in its own zone, and the even distribution keeps the load balanced.
@@ -727,5 +727,5 @@
     Inter-Region data transfer is billed every time bytes leave a Region, whereas transfer from S3 to EC2 within a Region is free. When the same data is read repeatedly from far away, it is cheaper to move it once. S3 Batch Replication copies the existing objects, and Cross-Region Replication then sends only new and changed ones. Endpoints and peering change the path, not this charge.
   keywords: [Inter-Region data transfer, S3 Batch Replication, Cross-Region Replication]
   reference:
-    title: Replicating objects within and across Regions
-    url: https://docs.aws.amazon.com/AmazonS3/latest/userguide/replication.html
+    title: Understanding data transfer charges
+    url: https://docs.aws.amazon.com/cur/latest/userguide/cur-data-transfers-charges.html
