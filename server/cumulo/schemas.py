@@ -31,6 +31,13 @@ def format_timestamp(value: datetime) -> str:
     return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
+def normalize_email(email: str) -> str:
+    # Mail software decodes a MIME encoded word, and would then deliver to another address.
+    if "=?" in email:
+        raise ValueError("must not contain a MIME encoded word")
+    return email.lower()
+
+
 def require_unique_keys(keys: list[str]) -> list[str]:
     if len(set(keys)) != len(keys):
         raise ValueError("must not repeat a key")
@@ -42,7 +49,7 @@ Timestamp = Annotated[
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email)]
 Token = Annotated[str, StringConstraints(min_length=1, max_length=200)]
 ContentId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9][A-Za-z0-9._-]{0,63}$")]
 VersionNumber = Annotated[int, Field(ge=1, le=MAX_INT32)]

@@ -19,14 +19,14 @@ premium_app = typer.Typer(help="Grant and revoke premium.", no_args_is_help=True
 editor_app = typer.Typer(help="Grant and revoke the content editor role.", no_args_is_help=True)
 
 
-def normalize_email(value: str) -> str:
+def parse_email(value: str) -> str:
     try:
         return TypeAdapter(EmailAddress).validate_python(value)
     except ValidationError:
         raise typer.BadParameter(f"{value} is not a valid e-mail address") from None
 
 
-Email = Annotated[str, typer.Argument(callback=normalize_email)]
+Email = Annotated[str, typer.Argument(callback=parse_email)]
 
 
 def change_account(

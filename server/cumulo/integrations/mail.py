@@ -41,9 +41,6 @@ class SmtpMailSender:
             async with asyncio.timeout(DEADLINE_SECONDS):
                 await aiosmtplib.send(
                     self._build_message(mail),
-                    # Without this, the recipient is parsed from the To header, which decodes
-                    # MIME encoded words in it and can yield another address.
-                    recipients=[mail.recipient],
                     hostname=settings.smtp_host,
                     port=settings.smtp_port,
                     username=settings.smtp_username,

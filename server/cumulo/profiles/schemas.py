@@ -1,8 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, StringConstraints, field_validator
-from pydantic.json_schema import SkipJsonSchema
+from pydantic import MISSING, AfterValidator, StringConstraints
 
 from cumulo.enums import Locale
 from cumulo.profiles.display_names import normalize_display_name
@@ -27,14 +26,7 @@ class Profile(ApiModel):
 class ProfileUpdate(ApiModel):
     """An omitted field keeps its value. A null `reminderTime` turns the reminder off."""
 
-    display_name: DisplayName | SkipJsonSchema[None] = None
-    certification_id: ContentId | SkipJsonSchema[None] = None
-    reminder_time: ReminderTime | None = None
-    locale: Locale | SkipJsonSchema[None] = None
-
-    @field_validator("display_name", "certification_id", "locale", mode="before")
-    @classmethod
-    def refuse_null(cls, value: object) -> object:
-        if value is None:
-            raise ValueError("must not be null")
-        return value
+    display_name: DisplayName | MISSING = MISSING
+    certification_id: ContentId | MISSING = MISSING
+    reminder_time: ReminderTime | MISSING | None = MISSING
+    locale: Locale | MISSING = MISSING

@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import MISSING
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -41,10 +42,10 @@ async def lock_user(db: AsyncSession, user_id: UUID) -> UserRow:
 
 
 async def update_profile(db: AsyncSession, user_id: UUID, changes: ProfileUpdate) -> UserRow:
-    if changes.certification_id is not None:
+    if changes.certification_id is not MISSING:
         await questions.get_certification(db, changes.certification_id)
     user = await lock_user(db, user_id)
-    for field, value in changes.model_dump(exclude_unset=True).items():
+    for field, value in changes.model_dump().items():
         setattr(user, field, value)
     return user
 
