@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
 
+from cumulo.admin.app import create_admin_app
 from cumulo.api import create_api
 from cumulo.database import create_engine, create_session_factory
 from cumulo.error_handlers import register_error_handlers
@@ -33,7 +34,8 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
 
     for router in (information.router, account_deletion.router, association_files.router):
         app.include_router(router, include_in_schema=False)
-    app.mount("/static", StaticFiles(packages=[("cumulo", "static")]))
+    app.mount("/admin", create_admin_app(app.state), name="admin")
+    app.mount("/static", StaticFiles(packages=[("cumulo", "static")]), name="static")
     app.add_middleware(GZipMiddleware, compresslevel=6)
     register_error_handlers(app)
     return app
