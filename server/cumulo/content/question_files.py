@@ -8,8 +8,8 @@ import yaml
 from pydantic import ValidationError
 
 from cumulo.content.blueprints import CONTENT_DIRECTORY, load_blueprints
+from cumulo.content.error_messages import describe_content_error
 from cumulo.content.schemas import QuestionContent
-from cumulo.errors import describe_field_error
 
 MAX_NESTING_DEPTH = 10
 
@@ -95,7 +95,7 @@ def parse_question_file(file: QuestionFile) -> Iterator[QuestionContent | Fault]
             question_id = entry.get("id") if isinstance(entry, dict) else None
             label = str(question_id or f"question {number}")
             for field_error in error.errors():
-                yield Fault(file.name, label, *describe_field_error(field_error))
+                yield Fault(file.name, label, *describe_content_error(field_error))
 
 
 def parse_question_files(files: Iterable[QuestionFile]) -> ParseResult:

@@ -44,6 +44,7 @@
   --on-accent: #0d112b;
   --accent-soft: #e9fbc4;
   --chart: #6b9a1b;
+  --flag: #ffb020;
   --selected: #1a2151;
   --selected-soft: #eceffc;
   --success: #166534;

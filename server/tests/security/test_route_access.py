@@ -36,7 +36,8 @@ def test_every_route_requires_a_session_unless_listed_as_public(app, client):
     assert open_routes == PUBLIC_ROUTES
 
 
-def test_only_the_static_files_and_the_ranking_socket_are_outside_the_walk(app):
+def test_only_the_mounts_and_the_ranking_socket_are_outside_the_walk(app):
+    """The back office has its own walk, in tests/admin/test_access.py."""
     names = {route.name for route in iter_route_contexts(app.routes) if not route.methods}
 
-    assert names == {"static", "stream_ranking"}
+    assert names == {"admin", "static", "stream_ranking"}

@@ -1,0 +1,98 @@
+.button {
+  flex: none;
+  gap: 8px;
+  min-height: 44px;
+  padding: 8px 16px;
+  border-radius: 12px;
+  font-size: 0.9375rem;
+  white-space: nowrap;
+}
+
+.button.strong {
+  background: var(--selected);
+  color: var(--surface);
+}
+
+.button.on-brand {
+  background: rgb(255 255 255 / 12%);
+  color: var(--on-brand);
+}
+
+.button.on-brand:hover {
+  background: rgb(255 255 255 / 20%);
+}
+
+.input {
+  min-height: 44px;
+  padding: 9px 12px;
+  border-radius: 12px;
+}
+
+.input::placeholder {
+  color: var(--text-secondary);
+}
+
+textarea.input {
+  field-sizing: content;
+  resize: vertical;
+}
+
+textarea.input:not([rows='2']) {
+  min-height: calc(3lh + 20px);
+}
+
+select.input {
+  padding-right: 36px;
+  background: var(--surface) url('chevron.svg') no-repeat right 12px center / 18px;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
+.toggle {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  min-height: 44px;
+  padding-inline: 12px;
+  border-radius: 12px;
+  background: var(--surface-muted);
+  cursor: pointer;
+}
+
+.toggle input {
+  width: 18px;
+  height: 18px;
+  margin: 0;
+  accent-color: var(--selected);
+}
+
+.segments {
+  display: flex;
+  border-radius: 12px;
+  background: var(--surface-muted);
+}
+
+.segments label {
+  position: relative;
+  display: grid;
+  flex: 1;
+  place-items: center;
+  min-height: 44px;
+  border-radius: inherit;
+}
+
+.segments label:has(:checked) {
+  background: var(--selected);
+  color: var(--surface);
+}
+
+.segments input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  margin: 0;
+  border-radius: inherit;
+  appearance: none;
+  cursor: pointer;
+}
