@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import { DEFAULT_EMAIL, SIGN_IN_CODE } from './DevServer';
 import { ExamRunner } from './ExamRunner';
 import { Network } from './Network';
+import { waitForStorageWrites } from './deviceStorage';
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -54,9 +55,24 @@ export class App {
     await this.getByRole('tab', this.t(`tabs.${name}`)).click();
   }
 
+  /** Scrolls until the end stays in view, since a virtualized list grows as it scrolls. */
+  async scrollToEnd(): Promise<void> {
+    await expect.poll(() => this.topLayer.evaluate(scrollDescendantsToEnd)).toBe(0);
+  }
+
   /** A cold start. The query string of `url` selects the outcomes of the preview's stand-ins. */
   async launchApp(url = '/'): Promise<void> {
     await this.page.goto(url);
+  }
+
+  async terminateApp(): Promise<void> {
+    await waitForStorageWrites(this.page);
+    await this.page.goto('about:blank');
+  }
+
+  async restartApp(): Promise<void> {
+    await this.terminateApp();
+    await this.launchApp();
   }
 
   async requestCode(email = DEFAULT_EMAIL): Promise<void> {
@@ -73,6 +89,13 @@ export class App {
     await this.requestCode(email);
     await this.enterCode();
     await expect(this.getByRole('heading', this.t('inbox.title'))).toBeHidden();
+  }
+
+  /** Starts on Profile. */
+  async signOut(): Promise<void> {
+    await this.tapRow(this.t('signOut.action'));
+    await expect(this.page.getByRole('dialog')).toBeVisible();
+    await this.tapButton(this.t('signOut.action'));
   }
 
   /** From Home, opens the Results of the most recent attempt. */
@@ -92,4 +115,17 @@ export class App {
     await this.tapRow(this.t('download.title'), 'switch');
     await expect(this.getRow(this.t('download.updatedToday'), 'switch')).toBeChecked();
   }
+}
+
+/** Runs in the page. Returns the distance scrolled, in pixels. */
+function scrollDescendantsToEnd(layer: Element): number {
+  let distance = 0;
+  for (const element of layer.querySelectorAll('div')) {
+    if (getComputedStyle(element).overflowY === 'auto') {
+      const previousTop = element.scrollTop;
+      element.scrollTop = element.scrollHeight;
+      distance += element.scrollTop - previousTop;
+    }
+  }
+  return distance;
 }
