@@ -298,8 +298,8 @@
     Durability answers the question of whether data will still exist, while availability answers whether it can be reached right now. A storage service can be briefly unavailable without losing anything. Amazon S3 achieves very high durability by keeping redundant copies of each object, in most storage classes across at least three Availability Zones, a level of protection that few organizations could build alone.
   keywords: [Durability, availability, Amazon S3]
   reference:
-    title: Data protection in Amazon S3
-    url: https://docs.aws.amazon.com/AmazonS3/latest/userguide/DataDurability.html
+    title: AWS Well-Architected Framework definitions
+    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/definitions.html
 
 - id: clf-1.1-011
   task_id: "1.1"
@@ -421,8 +421,8 @@
     Traditional disaster recovery requires a second facility full of equipment that is rarely used. With AWS, an organization can store backups or replicated data in a distant Region at modest cost and provision the servers on demand when a test or a real event occurs. The fixed cost of a duplicate site becomes a much smaller variable cost, although the customer still designs and tests the plan.
   keywords: [disaster recovery, on demand, variable cost]
   reference:
-    title: Disaster recovery is different in the cloud
-    url: https://docs.aws.amazon.com/whitepapers/latest/disaster-recovery-workloads-on-aws/disaster-recovery-is-different-in-the-cloud.html
+    title: Disaster recovery options in the cloud
+    url: https://docs.aws.amazon.com/whitepapers/latest/disaster-recovery-workloads-on-aws/disaster-recovery-options-in-the-cloud.html
 
 - id: clf-1.1-015
   task_id: "1.1"
@@ -691,7 +691,7 @@
       rationale: Utilization describes how busy the resources are, and a lightly loaded system can still be available all the time.
     - key: D
       text: The system is unusable for under 1 hour a year in total.
-      rationale: The remaining 0.01% of a year is about 53 minutes, which is all the downtime that this target allows.
+      rationale: The remaining 0.01% of a year is a little over 52 minutes, which is all the downtime that this target allows.
   correct_keys: [D]
   explanation: >-
     Availability is the percentage of time that a workload can be used for its intended purpose. A target of 99.99% leaves a little under an hour of downtime in a year, and each additional nine cuts the allowance to one tenth. Targets like this normally call for redundancy across Availability Zones. A similar-looking percentage for durability describes the risk of losing data instead.
