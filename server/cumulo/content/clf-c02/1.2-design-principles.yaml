@@ -616,8 +616,8 @@
     Service quotas are the limits on how many resources an account can create and how quickly it can call an API. A workload that reaches one may be unable to scale out or to replace failed resources, however well it is designed. For that reason, the reliability pillar includes monitoring quotas and requesting increases early, with enough headroom to cover a failover.
   keywords: [Service quotas, reliability pillar, headroom]
   reference:
-    title: Manage service quotas and constraints
-    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/rel01.html
+    title: Reliability
+    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/reliability.html
 
 - id: clf-1.2-021
   task_id: "1.2"
