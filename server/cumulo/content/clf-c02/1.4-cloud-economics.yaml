@@ -118,8 +118,8 @@
     Rightsizing means matching the type and size of each resource to what its workload really requires, at the lowest cost that still meets performance needs. It starts from utilization data such as CPU and memory metrics. Rightsizing reduces how much capacity is used, while a purchasing option reduces the rate paid for that capacity. The two are different techniques, and they work best together.
   keywords: [Rightsizing, utilization, purchasing option]
   reference:
-    title: Tips for Right Sizing
-    url: https://docs.aws.amazon.com/whitepapers/latest/cost-optimization-right-sizing/tips-for-right-sizing-your-workloads.html
+    title: Optimizing your cost with rightsizing recommendations
+    url: https://docs.aws.amazon.com/cost-management/latest/userguide/ce-rightsizing.html
 
 - id: clf-1.4-005
   task_id: "1.4"
@@ -178,8 +178,8 @@
     A variable cost changes with the level of activity, and a fixed cost stays the same regardless of it. The test is not how often the bill arrives but whether using less would make it smaller. Most data center expenses are fixed. Most AWS charges are based on usage, so a business pays less when it is quiet and more only when it is serving more customers.
   keywords: [variable cost, fixed cost, usage]
   reference:
-    title: Key principles of AWS pricing
-    url: https://docs.aws.amazon.com/whitepapers/latest/how-aws-pricing-works/key-principles.html
+    title: What is Amazon S3?
+    url: https://docs.aws.amazon.com/AmazonS3/latest/userguide/Welcome.html
 
 - id: clf-1.4-007
   task_id: "1.4"
@@ -364,8 +364,8 @@
     In the license-included model, AWS provides the software license and adds its cost to the price of the instance. Licensing therefore becomes a variable cost, with no upfront purchase and no unused licenses when the fleet shrinks. It is the natural choice for customers that own no suitable licenses or have fluctuating workloads. Customers with eligible existing licenses may pay less through BYOL.
   keywords: [license-included, variable cost, BYOL]
   reference:
-    title: Understand SQL Server licensing
-    url: https://docs.aws.amazon.com/prescriptive-guidance/latest/optimize-costs-microsoft-workloads/sql-server-licensing.html
+    title: Microsoft licensing on AWS
+    url: https://docs.aws.amazon.com/prescriptive-guidance/latest/migration-microsoft-workloads-aws/licensing-microsoft-workloads.html
 
 - id: clf-1.4-013
   task_id: "1.4"
@@ -484,8 +484,8 @@
     Rightsizing is an ongoing process and not a single migration task. Demand rises and falls, applications are rewritten, projects end and leave idle resources behind, and AWS releases instance types with better price performance. A regular review of utilization catches this drift early. Unlike a purchased server, a cloud resource can be resized whenever the data shows that it no longer fits.
   keywords: [Rightsizing, ongoing process, idle resources]
   reference:
-    title: Right Sizing is an Ongoing Process
-    url: https://docs.aws.amazon.com/whitepapers/latest/cost-optimization-right-sizing/right-sizing-ongoing-process.html
+    title: PERF02-BP03 Configure and right-size compute resources
+    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/perf02-bp03.html
 
 - id: clf-1.4-017
   task_id: "1.4"
@@ -751,7 +751,7 @@
       rationale: This reuses the existing licenses, so the agency would keep its vendor agreement and the fees that come with it.
     - key: D
       text: Reserving Amazon RDS for SQL Server instances
-      rationale: A reservation discounts the instance price, but SQL Server remains a commercial product whose license has to be paid for.
+      rationale: A reservation discounts the instance price, but the commercial editions of SQL Server still carry a license charge.
   correct_keys: [A]
   explanation: >-
     License Included and BYOL are two ways of paying for commercial software, and neither makes it free. To remove the cost entirely, a company has to change to an open-source engine such as PostgreSQL, MySQL or MariaDB. Changing engines takes a one-time effort to convert the schema and adjust the application, which should be weighed against the recurring license fees that it eliminates.
