@@ -211,8 +211,8 @@
     The customer's share of the work shrinks as the level of abstraction rises. Amazon EC2 is infrastructure as a service, so everything from the guest operating system upward belongs to the customer. Amazon RDS is a managed service, where the customer still chooses instances, network rules and maintenance windows. AWS Lambda is serverless, which leaves mainly the code, its permissions and its data.
   keywords: [infrastructure as a service, managed service, serverless]
   reference:
-    title: The shared responsibility model for security
-    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/sec-shared-responsibility.html
+    title: SEC01-BP04 Reduce security management scope
+    url: https://docs.aws.amazon.com/wellarchitected/latest/framework/sec01-bp04.html
 
 - id: clf-2.1-008
   task_id: "2.1"
@@ -427,8 +427,8 @@
     Moving from Amazon EC2 to AWS Lambda transfers the middle layers of the stack. AWS takes on the operating system and the managed runtime, along with capacity and scaling. The lowest layers do not transfer because AWS already had them, and the highest layers do not transfer because the customer keeps its application code, secrets, permissions and data on any service.
   keywords: [AWS Lambda, operating system, managed runtime]
   reference:
-    title: Understanding the shared responsibility model for Lambda runtime management
-    url: https://docs.aws.amazon.com/lambda/latest/dg/runtime-management-shared.html
+    title: Lambda Event Function runtimes
+    url: https://docs.aws.amazon.com/lambda/latest/dg/lambda-runtimes.html
 
 - id: clf-2.1-015
   task_id: "2.1"
@@ -793,8 +793,8 @@
     IAM follows the same pattern as other services. AWS keeps the service available and makes sure that it enforces policies correctly. The customer manages everything within it, including creating identities, granting permissions, protecting credentials and removing access that is no longer needed. If a former employee can still sign in, the service is working as configured and the gap is on the customer's side.
   keywords: [IAM, permissions, credentials]
   reference:
-    title: Security in IAM and AWS STS
-    url: https://docs.aws.amazon.com/IAM/latest/UserGuide/security.html
+    title: How IAM works
+    url: https://docs.aws.amazon.com/IAM/latest/UserGuide/intro-structure.html
 
 - id: clf-2.1-027
   task_id: "2.1"
