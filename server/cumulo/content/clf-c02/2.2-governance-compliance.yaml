@@ -55,8 +55,8 @@
     Nearly every action in an AWS account is an API call, whether it comes from the console, the CLI or an SDK. AWS CloudTrail records this account activity, so it answers the question of who did what, when and from where. Keep three services apart: CloudTrail records actions, Amazon CloudWatch monitors performance and health, and AWS Config tracks how resources are configured.
   keywords: [API call, AWS CloudTrail, account activity]
   reference:
-    title: Working with CloudTrail event history
-    url: https://docs.aws.amazon.com/awscloudtrail/latest/userguide/view-cloudtrail-events.html
+    title: Log Amazon EC2 API calls using AWS CloudTrail
+    url: https://docs.aws.amazon.com/AWSEC2/latest/UserGuide/monitor-with-cloudtrail.html
 
 - id: clf-2.2-003
   task_id: "2.2"
@@ -208,8 +208,8 @@
     AWS Key Management Service (AWS KMS) creates and safeguards the keys used for encryption at rest across AWS. Most storage and database services integrate with it, so turning on encryption is often just a matter of selecting a key. A key policy controls who may use each key, and AWS CloudTrail records that use. The keys are protected by hardware security modules that AWS operates.
   keywords: [AWS Key Management Service, encryption at rest, key policy]
   reference:
-    title: AWS Key Management Service
-    url: https://docs.aws.amazon.com/kms/latest/developerguide/overview.html
+    title: Using AWS KMS encryption with AWS services
+    url: https://docs.aws.amazon.com/kms/latest/developerguide/service-integration.html
 
 - id: clf-2.2-008
   task_id: "2.2"
@@ -448,8 +448,8 @@
     VPC Flow Logs record information about the IP traffic going to and from network interfaces, including the source, destination, port and whether the traffic was accepted or rejected. They do not capture the contents of packets. A customer turns them on for a VPC, subnet or interface and sends them to a destination such as Amazon CloudWatch Logs or Amazon S3 for analysis.
   keywords: [VPC Flow Logs, IP traffic, network interfaces]
   reference:
-    title: Logging IP traffic using VPC Flow Logs
-    url: https://docs.aws.amazon.com/vpc/latest/userguide/flow-logs.html
+    title: Flow log record examples
+    url: https://docs.aws.amazon.com/vpc/latest/userguide/flow-logs-records-examples.html
 
 - id: clf-2.2-016
   task_id: "2.2"
@@ -538,8 +538,8 @@
     Data residency rules specify the country or area in which information must be stored. On AWS, the customer meets them by choosing the Region for each resource, because content stays in that Region unless the customer moves it. For this reason, compliance is usually the first factor to consider when selecting a Region, ahead of latency, price and the range of available services.
   keywords: [Data residency, Region, compliance]
   reference:
-    title: Defining Boundaries for Regional Services Access
-    url: https://docs.aws.amazon.com/whitepapers/latest/navigating-gdpr-compliance/defining-boundaries-for-regional-services-access.html
+    title: General purpose buckets overview
+    url: https://docs.aws.amazon.com/AmazonS3/latest/userguide/UsingBucket.html
 
 - id: clf-2.2-019
   task_id: "2.2"
