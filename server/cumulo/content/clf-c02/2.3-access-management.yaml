@@ -358,7 +358,7 @@
       rationale: A network ACL allows or denies traffic for a subnet, and it says nothing about what a person may do.
   correct_keys: [A]
   explanation: >-
-    IAM separates identities from permissions. Users and roles represent who is acting, and an IAM policy defines what they can do. A policy has no effect until it is attached to a user, group or role. AWS then evaluates all of the applicable policies on every request, whether that request comes from the console, the command line or an application.
+    IAM separates identities from permissions. Users and roles represent who is acting, and an IAM policy defines what they can do. An identity-based policy has no effect until it is attached to a user, group or role. AWS then evaluates all of the applicable policies on every request, whether that request comes from the console, the command line or an application.
   keywords: [identities, permissions, IAM policy]
   reference:
     title: Policies and permissions in AWS Identity and Access Management
@@ -727,8 +727,8 @@
     An exposed access key must be treated as stolen. The first step is to deactivate or delete it, because nothing else makes existing copies useless. The team should then review AWS CloudTrail for unauthorized activity, remove anything that an intruder created, and give the application new credentials. Replacing the key with an IAM role prevents the same accident from happening again.
   keywords: [exposed access key, deactivate, AWS CloudTrail]
   reference:
-    title: Update access keys
-    url: https://docs.aws.amazon.com/IAM/latest/UserGuide/id-credentials-access-keys-update.html
+    title: How an IAM administrator can manage IAM user access keys
+    url: https://docs.aws.amazon.com/IAM/latest/UserGuide/access-keys-admin-managed.html
 
 - id: clf-2.3-025
   task_id: "2.3"
@@ -880,8 +880,8 @@
     Most AWS resources, such as instances and VPCs, exist in a single Region. IAM is a global service, so the users, groups, roles and policies in an account are available in all of its enabled Regions. A company that wants to confine people to certain Regions has to say so in a policy, for example with a condition or a service control policy.
   keywords: [Region, global service]
   reference:
-    title: Global services
-    url: https://docs.aws.amazon.com/whitepapers/latest/aws-fault-isolation-boundaries/global-services.html
+    title: IAM identifiers
+    url: https://docs.aws.amazon.com/IAM/latest/UserGuide/reference_identifiers.html
 
 - id: clf-2.3-030
   task_id: "2.3"
