@@ -919,8 +919,8 @@
     The standard serverless web architecture has three tiers. Amazon S3 and CloudFront deliver the static front end, API Gateway and Lambda run the logic, and DynamoDB stores the data. Every tier scales with requests and needs no instance management, which suits long idle periods with sharp peaks. Managed services that are based on instances reduce administration but still require sizing decisions.
   keywords: [serverless, API Gateway, Lambda, DynamoDB]
   reference:
-    title: Single-page application
-    url: https://docs.aws.amazon.com/whitepapers/latest/serverless-multi-tier-architectures-api-gateway-lambda/single-page-application.html
+    title: Web application (Serverless Applications Lens)
+    url: https://docs.aws.amazon.com/wellarchitected/latest/serverless-applications-lens/web-application.html
 - id: saa-2.1-032
   task_id: "2.1"
   topic: One hostname for independent APIs
@@ -1923,8 +1923,8 @@
     Any queue that waits for an acknowledgment will redeliver a message when the consumer fails between doing the work and deleting it. With at-least-once delivery, the consumer must therefore be idempotent. Recording a unique ID with a conditional write, in the same transaction as the business update, makes a repeat harmless. FIFO deduplication addresses repeated sends by producers, not repeated processing by consumers.
   keywords: [at-least-once delivery, idempotent, conditional write]
   reference:
-    title: Amazon SQS at-least-once delivery
-    url: https://docs.aws.amazon.com/AWSSimpleQueueService/latest/SQSDeveloperGuide/standard-queues-at-least-once-delivery.html
+    title: REL04-BP04 Make mutating operations idempotent
+    url: https://docs.aws.amazon.com/wellarchitected/latest/reliability-pillar/rel_prevent_interaction_failure_idempotent.html
 - id: saa-2.1-066
   task_id: "2.1"
   topic: Keeping a database and events in step
