@@ -28,8 +28,8 @@
     A system is only as available as its least redundant tier, so each single point of failure must be removed. For a stateless tier, use a load balancer and an Auto Scaling group that spans at least two Availability Zones. For RDS, use a Multi-AZ deployment, which fails over automatically. Instance recovery works within one zone, and a read replica needs a deliberate promotion.
   keywords: [single point of failure, Auto Scaling group, Multi-AZ deployment]
   reference:
-    title: Auto Scaling benefits for application architecture
-    url: https://docs.aws.amazon.com/autoscaling/ec2/userguide/auto-scaling-benefits.html
+    title: REL10-BP01 Deploy the workload to multiple locations
+    url: https://docs.aws.amazon.com/wellarchitected/latest/reliability-pillar/rel_fault_isolation_multiaz_region_system.html
 - id: saa-2.2-002
   task_id: "2.2"
   topic: No lost transactions in a zone failure
@@ -202,8 +202,8 @@
     A cross-Region read replica receives changes asynchronously from an RDS DB instance in another Region. It serves local reads and doubles as a disaster recovery copy. Recovery requires promotion, which ends replication and makes the replica an independent database, and the application must then use its endpoint. Any replica lag at the moment of the outage is the data that may be lost.
   keywords: [cross-Region read replica, promotion, replica lag]
   reference:
-    title: Creating a read replica in a different AWS Region
-    url: https://docs.aws.amazon.com/AmazonRDS/latest/UserGuide/USER_ReadRepl.XRgn.html
+    title: Working with DB instance read replicas
+    url: https://docs.aws.amazon.com/AmazonRDS/latest/UserGuide/USER_ReadRepl.html
 - id: saa-2.2-008
   task_id: "2.2"
   topic: Recovering from a faulty SQL script
@@ -553,8 +553,8 @@
     AWS Elastic Disaster Recovery installs an agent on each source server and performs continuous block-level replication to a staging area that uses inexpensive storage and minimal compute. During a disaster it launches recovery instances within minutes, and it supports failback afterward. Because it copies disks rather than application data, it protects physical, virtual, and cloud servers without any change to their software.
   keywords: [AWS Elastic Disaster Recovery, block-level replication, staging area]
   reference:
-    title: What is Elastic Disaster Recovery?
-    url: https://docs.aws.amazon.com/drs/latest/userguide/what-is-drs.html
+    title: Elastic Disaster Recovery Concepts
+    url: https://docs.aws.amazon.com/drs/latest/userguide/CloudEndure-Concepts.html
 - id: saa-2.2-020
   task_id: "2.2"
   topic: Offsite copies for several services
@@ -1151,8 +1151,8 @@
     Both the data and the network path to it must survive a zone failure. A Regional file system stores data across multiple Availability Zones, whereas a One Zone file system trades that resilience for a lower price. Clients connect through a mount target, which is located in one zone, so create one in every zone that has clients and mount locally.
   keywords: [Regional file system, One Zone file system, mount target]
   reference:
-    title: How Amazon EFS works
-    url: https://docs.aws.amazon.com/efs/latest/ug/how-it-works.html
+    title: Resilience in Amazon EFS
+    url: https://docs.aws.amazon.com/efs/latest/ug/disaster-recovery-resiliency.html
 - id: saa-2.2-040
   task_id: "2.2"
   topic: A file system copy in another Region
