@@ -97,8 +97,8 @@
     the opposite, separating instances to reduce correlated failures.
   keywords: [tightly coupled, cluster placement group, Elastic Fabric Adapter]
   reference:
-    title: Elastic Fabric Adapter for AI/ML and HPC workloads on Amazon EC2
-    url: https://docs.aws.amazon.com/AWSEC2/latest/UserGuide/efa.html
+    title: Get started with EFA and MPI for HPC workloads on Amazon EC2
+    url: https://docs.aws.amazon.com/AWSEC2/latest/UserGuide/efa-start.html
 
 - id: saa-3.2-004
   task_id: "3.2"
@@ -295,8 +295,8 @@
     volumes of work that lasts too long for Lambda.
   keywords: [AWS Batch, array jobs, managed compute environment]
   reference:
-    title: Array jobs
-    url: https://docs.aws.amazon.com/batch/latest/userguide/array_jobs.html
+    title: Components of AWS Batch
+    url: https://docs.aws.amazon.com/batch/latest/userguide/batch_components.html
 
 - id: saa-3.2-010
   task_id: "3.2"
@@ -466,8 +466,8 @@
     With only the second, no new pods are ever requested.
   keywords: [Horizontal Pod Autoscaler, Karpenter, Cluster Autoscaler]
   reference:
-    title: Scale cluster compute with Karpenter and Cluster Autoscaler
-    url: https://docs.aws.amazon.com/eks/latest/userguide/autoscaling.html
+    title: Compute and Autoscaling (Amazon EKS best practices)
+    url: https://docs.aws.amazon.com/eks/latest/best-practices/cost-opt-compute.html
 
 - id: saa-3.2-015
   task_id: "3.2"
