@@ -913,7 +913,7 @@
   options:
     - key: A
       text: Query a global secondary index that uses the title as its sort key.
-      rationale: An index matches exact keys or key prefixes, so it cannot find words within text, correct misspellings or rank results.
+      rationale: A global secondary index matches key values, ranges or prefixes, so it cannot find words within text, correct misspellings or rank results.
     - key: B
       text: Scan the table through a DAX cluster with a contains filter.
       rationale: Each new search phrase would read all 60 million listings, and a contains filter matches only exact character sequences.
