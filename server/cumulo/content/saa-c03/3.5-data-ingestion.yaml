@@ -13,7 +13,7 @@
       rationale: A standard queue does not preserve order, and events that the service deletes would not be available for storage in S3.
     - key: B
       text: Send the events to an Amazon Kinesis data stream that the service reads.
-      rationale: A stream makes records available in under a second, orders them by partition key, and supports a second independent consumer.
+      rationale: A stream typically makes records available in under a second, orders them by partition key, and supports a second independent consumer.
     - key: C
       text: Attach an AWS Lambda function that writes each batch of events to the bucket.
       rationale: This needs no servers, but the company would have to write and maintain the code that compresses and delivers the files.
@@ -83,7 +83,7 @@
       rationale: On-demand mode adds shards automatically, but records that are ordered by one partition key still go to a single shard.
   correct_keys: [C]
   explanation: >-
-    Kinesis hashes each record's partition key to choose a shard, and a shard accepts 1 MB or 1,000 records each second. A key with few or skewed values creates a hot shard that throttles while the rest of the stream is idle. More capacity does not fix this. Choose a high-cardinality key that still groups the records whose order matters.
+    By default, Kinesis hashes each record's partition key to choose a shard, and a shard accepts 1 MB or 1,000 records each second. A key with few or skewed values creates a hot shard that throttles while the rest of the stream is idle. More capacity does not fix this. Choose a high-cardinality key that still groups the records whose order matters.
   keywords: [partition key, hot shard, high-cardinality]
   reference:
     title: Choose the right mode to stream in
@@ -170,7 +170,7 @@
       rationale: This doubles the record count for the two applications, but the limit of 1,000 records a second applies only to writes.
   correct_keys: [C]
   explanation: >-
-    A shard accepts writes of up to 1 MB/s or 1,000 records per second and serves reads of up to 2 MB/s. Size the stream for whichever limit needs the most shards. Here the write volume needs three, the combined read volume needs three, and the record rate needs twelve. When producers can use aggregation to pack small records together, far fewer shards are required.
+    A shard accepts writes of up to 1 MB/s or 1,000 records per second and serves reads of up to 2 MB/s or 2,000 records per second. Size the stream for whichever limit needs the most shards. Here the write volume needs three, the combined read volume needs three, and the record rate needs twelve for both writes and reads. When producers can use aggregation to pack small records together, far fewer shards are required.
   keywords: [shard, records per second, aggregation]
   reference:
     title: Amazon Kinesis Data Streams quotas and limits
@@ -263,8 +263,8 @@
     A serverless data lake separates storage, metadata, and queries. The files stay in S3. An AWS Glue crawler examines them and records their schemas and partitions in the Data Catalog. Amazon Athena uses those definitions to run SQL on demand, with no loading step and no cluster. Other engines, including EMR and Redshift, can share the same catalog.
   keywords: [crawler, Data Catalog, Amazon Athena]
   reference:
-    title: Using crawlers to populate the Data Catalog
-    url: https://docs.aws.amazon.com/glue/latest/dg/add-crawler.html
+    title: Use a crawler to add a table
+    url: https://docs.aws.amazon.com/athena/latest/ug/schema-crawlers.html
 - id: saa-3.5-010
   task_id: "3.5"
   topic: An ETL job that gets slower every night
@@ -498,8 +498,8 @@
     Amazon EMR runs open-source big data frameworks on clusters that you can customize, which makes it the usual target for existing Hadoop workloads. Keeping the data in S3 rather than HDFS separates storage from compute, so transient clusters can start, share one dataset, and terminate. AWS Glue is the simpler choice for Spark ETL that needs no control over the nodes.
   keywords: [Amazon EMR, HDFS, transient clusters]
   reference:
-    title: Working with storage and file systems with Amazon EMR
-    url: https://docs.aws.amazon.com/emr/latest/ManagementGuide/emr-plan-file-systems.html
+    title: Amazon EMR architecture and service layers
+    url: https://docs.aws.amazon.com/emr/latest/ManagementGuide/emr-overview-arch.html
 - id: saa-3.5-018
   task_id: "3.5"
   topic: Joining warehouse and data lake tables
