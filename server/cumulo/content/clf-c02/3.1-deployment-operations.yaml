@@ -124,8 +124,8 @@
     or infrastructure as code.
   keywords: [AWS Management Console, web interface, one-time tasks]
   reference:
-    title: What is the AWS Management Console?
-    url: https://docs.aws.amazon.com/awsconsolehelpdocs/latest/gsg/what-is.html
+    title: Accessing AWS services
+    url: https://docs.aws.amazon.com/whitepapers/latest/aws-overview/accessing-aws-services.html
 - id: clf-3.1-005
   task_id: "3.1"
   topic: Automating from a shell script
@@ -223,8 +223,8 @@
     serve resources that already run on AWS.
   keywords: [hybrid deployment, AWS Direct Connect, AWS Storage Gateway]
   reference:
-    title: Unified hybrid cloud management
-    url: https://docs.aws.amazon.com/whitepapers/latest/hybrid-cloud-with-aws/unified-hybrid-cloud-management.html
+    title: Implement hybrid architectures
+    url: https://docs.aws.amazon.com/prescriptive-guidance/latest/strategy-education-hybrid-multicloud/hybrid-architecture.html
 - id: clf-3.1-008
   task_id: "3.1"
   topic: Defining infrastructure in TypeScript
