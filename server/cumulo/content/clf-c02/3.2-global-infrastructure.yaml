@@ -258,8 +258,8 @@
     choice for HTTP content, especially content that can be cached.
   keywords: [AWS Global Accelerator, static IP addresses, AWS global network]
   reference:
-    title: What is AWS Global Accelerator?
-    url: https://docs.aws.amazon.com/global-accelerator/latest/dg/what-is-global-accelerator.html
+    title: How AWS Global Accelerator works
+    url: https://docs.aws.amazon.com/global-accelerator/latest/dg/introduction-how-it-works.html
 - id: clf-3.2-009
   task_id: "3.2"
   topic: How zones are engineered
@@ -467,7 +467,7 @@
   options:
     - key: A
       text: Amazon ElastiCache
-      rationale: Although it is a cache, ElastiCache runs in a VPC inside a Region, next to the applications that use it.
+      rationale: Although it is a cache, ElastiCache runs inside a Region and serves applications from there, rather than from edge locations.
     - key: B
       text: Elastic Load Balancing
       rationale: A load balancer is created in a Region and distributes traffic among targets in that Region's Availability Zones.
@@ -489,39 +489,36 @@
     url: https://docs.aws.amazon.com/whitepapers/latest/aws-fault-isolation-boundaries/points-of-presence.html
 - id: clf-3.2-016
   task_id: "3.2"
-  topic: Benefits of caching at the edge
+  topic: The first request for a new file
   difficulty: medium
   is_free: false
   stem: |-
-    A software publisher starts serving its installers through edge locations instead of directly from its web servers.
+    A software publisher adds an installer to the S3 bucket behind its Amazon CloudFront distribution. A customer requests the file before it has been cached anywhere.
 
-    Which results should it expect?
+    How does CloudFront handle the request?
   options:
     - key: A
-      text: Quicker downloads for distant customers
-      rationale: Customers receive the installers from a nearby site, so the data crosses fewer networks on its way to them.
+      text: It redirects the customer's browser to the bucket's own address.
+      rationale: CloudFront contacts the bucket itself and relays the response, so the customer stays connected to the edge location.
     - key: B
-      text: A permanent backup of every installer
-      rationale: Cached copies expire or are evicted when they are unpopular, so an edge cache cannot be relied on as a backup.
+      text: It fetches the file and copies it to every edge location.
+      rationale: Each edge location fills its cache as its own viewers ask for files, so one request does not distribute the installer worldwide.
     - key: C
-      text: Faster writes to its licensing database
-      rationale: Database writes are processed in the Region, and caching downloadable files does nothing to speed up the database engine.
+      text: It fetches the file and keeps it at the edge location used.
+      rationale: CloudFront gets the installer from the bucket, passes it to the customer and caches it for later requests to that location.
     - key: D
-      text: Assurance that files stay in one country
-      rationale: Edge caching puts copies near viewers in many countries, which is the opposite of confining files to one.
-    - key: E
-      text: Fewer requests reaching its web servers
-      rationale: Once an installer is cached, the edge answers later requests itself and the origin servers do much less work.
-  correct_keys: [A, E]
+      text: It returns an error until its next scheduled synchronization.
+      rationale: CloudFront retrieves files on demand rather than on a schedule, so the installer can be served as soon as it is uploaded.
+  correct_keys: [C]
   explanation: >-
-    Edge caching has two main benefits. Users get lower latency because content is served from close by, and
-    the origin carries less load because it is contacted only when the edge lacks a fresh copy. A cache is
-    temporary by design. The origin remains the authoritative source of the content and still needs its own
-    backups.
-  keywords: [Edge caching, lower latency, origin]
+    A request for a file that an edge location does not hold is called a cache miss. If no regional edge cache
+    has a copy either, CloudFront retrieves the file from the origin, such as an S3 bucket or a web server,
+    and caches it on the way back. The next request at that location is a cache hit, which is faster and puts
+    no load on the origin. Publishers therefore upload content only to the origin.
+  keywords: [cache miss, origin, cache hit]
   reference:
-    title: Caching and availability
-    url: https://docs.aws.amazon.com/AmazonCloudFront/latest/DeveloperGuide/ConfiguringCaching.html
+    title: How CloudFront delivers content
+    url: https://docs.aws.amazon.com/AmazonCloudFront/latest/DeveloperGuide/HowCloudFrontWorks.html
 - id: clf-3.2-017
   task_id: "3.2"
   topic: An instance missing from the console
@@ -579,8 +576,8 @@
   correct_keys: [A]
   explanation: >-
     Edge locations help with uploads as well as downloads. S3 Transfer Acceleration accepts data at the edge
-    location nearest to the sender and carries it to the bucket over an optimized network path. It is
-    turned on per bucket and has an extra charge per GB. The gain is greatest for large files sent over long
+    location nearest to the sender and carries it to the bucket over an optimized network path. It is turned
+    on per bucket and can add data transfer charges. The gain is greatest for large files sent over long
     distances.
   keywords: [S3 Transfer Acceleration, edge location, long distances]
   reference:
@@ -648,5 +645,5 @@
     support recovery, but they do not keep a service running.
   keywords: [High availability, data sovereignty, multiple Availability Zones]
   reference:
-    title: AWS Availability Zones
-    url: https://docs.aws.amazon.com/global-infrastructure/latest/regions/aws-availability-zones.html
+    title: AWS Regions and Availability Zones
+    url: https://docs.aws.amazon.com/global-infrastructure/latest/regions/aws-regions-availability-zones.html
