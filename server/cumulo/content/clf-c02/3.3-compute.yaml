@@ -192,8 +192,8 @@
     such as Fargate and Lambda remove that work by keeping the host out of your hands.
   keywords: [Amazon EC2, virtual servers, operating system]
   reference:
-    title: What is Amazon EC2?
-    url: https://docs.aws.amazon.com/AWSEC2/latest/UserGuide/concepts.html
+    title: Amazon Lightsail, AWS Elastic Beanstalk, or Amazon EC2?
+    url: https://docs.aws.amazon.com/decision-guides/latest/decision-guides/lightsail-elastic-beanstalk-ec2.html
 - id: clf-3.3-007
   task_id: "3.3"
   topic: Moving Kubernetes workloads
