@@ -680,8 +680,8 @@
     failover, and they use the same shared storage.
   keywords: [cluster volume, three Availability Zones, Aurora Replicas]
   reference:
-    title: High availability for Amazon Aurora
-    url: https://docs.aws.amazon.com/AmazonRDS/latest/AuroraUserGuide/Concepts.AuroraHighAvailability.html
+    title: Amazon Aurora storage
+    url: https://docs.aws.amazon.com/AmazonRDS/latest/AuroraUserGuide/Aurora.Overview.StorageReliability.html
 - id: clf-3.4-022
   task_id: "3.4"
   topic: Paying for an unpredictable table
