@@ -144,7 +144,7 @@
       rationale: Peering connects only two VPCs at a time and is not transitive, which is the cause of the present complexity.
     - key: B
       text: AWS PrivateLink
-      rationale: PrivateLink exposes individual services or resources to consumers, rather than routing all traffic among dozens of whole networks.
+      rationale: PrivateLink gives consumers access to particular services, resources or network segments, rather than routing all traffic among dozens of whole networks.
     - key: C
       text: AWS Transit Gateway
       rationale: Each VPC and office attaches once to a central hub, which then routes traffic among all of them.
@@ -409,10 +409,10 @@
       rationale: Direct Connect brings an on-premises network to AWS, whereas these customers are already inside AWS in their own VPCs.
   correct_keys: [C]
   explanation: >-
-    AWS PrivateLink makes a service appear inside a consumer's VPC as an interface endpoint with a private
-    IP address. Traffic stays on the AWS network, with no internet gateway and no routes between the two
-    VPCs. It is used to reach AWS services, partner products and internal services. Peering and Transit
-    Gateway connect networks, while PrivateLink exposes a single service.
+    AWS PrivateLink makes a service appear inside a consumer's VPC as an interface endpoint with a private IP
+    address. Traffic stays on the AWS network, with no internet gateway and no routes between the two VPCs. It
+    is used to reach AWS services, partner products and internal services. Peering and Transit Gateway connect
+    networks, while an interface endpoint exposes a single service.
   keywords: [AWS PrivateLink, interface endpoint, single service]
   reference:
     title: What is AWS PrivateLink?
@@ -514,8 +514,8 @@
     to a standby when a health check fails.
   keywords: [routing policy, Geolocation routing, Latency routing]
   reference:
-    title: Choosing a routing policy
-    url: https://docs.aws.amazon.com/Route53/latest/DeveloperGuide/routing-policy.html
+    title: Geolocation routing
+    url: https://docs.aws.amazon.com/Route53/latest/DeveloperGuide/routing-policy-geo.html
 - id: clf-3.5-017
   task_id: "3.5"
   topic: A managed entry point for a backend
