@@ -48,7 +48,7 @@
       rationale: It has the lowest storage price in Amazon S3, and its restores of 12 to 48 hours meet the deadline.
     - key: C
       text: S3 Glacier Instant Retrieval
-      rationale: It provides millisecond access at several times the storage price, which is wasted on records that can wait two days.
+      rationale: It provides millisecond access at a higher storage price, which is wasted on records that can wait two days.
     - key: D
       text: S3 One Zone-IA
       rationale: It is cheaper than S3 Standard but far more expensive than the archive classes over ten years of retention.
@@ -56,12 +56,12 @@
   explanation: >-
     In Amazon S3, the longer you can wait for data, the less you pay to store it. S3 Glacier Deep Archive is
     the lowest-cost class and is meant for long-term retention of data that is read less than once a year.
-    Objects must be restored before use, which takes up to 12 hours with standard retrieval or 48 hours with
-    bulk retrieval.
+    Objects must be restored before use, which typically finishes within 12 hours with standard retrieval or
+    48 hours with bulk retrieval.
   keywords: [S3 Glacier Deep Archive, long-term retention, restored]
   reference:
-    title: Understanding and managing Amazon S3 storage classes
-    url: https://docs.aws.amazon.com/AmazonS3/latest/userguide/storage-class-intro.html
+    title: Understanding S3 Glacier storage classes for long-term data storage
+    url: https://docs.aws.amazon.com/AmazonS3/latest/userguide/glacier-storage-classes.html
 - id: clf-3.6-003
   task_id: "3.6"
   topic: Data with unpredictable access
@@ -159,8 +159,8 @@
     nothing irreplaceable on it.
   keywords: [Amazon EBS, persistent, Instance store, temporary]
   reference:
-    title: Data persistence for Amazon EC2 instance store volumes
-    url: https://docs.aws.amazon.com/AWSEC2/latest/UserGuide/instance-store-lifetime.html
+    title: Storage options for your Amazon EC2 instances
+    url: https://docs.aws.amazon.com/AWSEC2/latest/UserGuide/Storage.html
 - id: clf-3.6-006
   task_id: "3.6"
   topic: A lasting disk for one server
@@ -811,8 +811,8 @@
     to a storage area network, since it provides block devices.
   keywords: [file storage, Amazon EFS, Amazon FSx]
   reference:
-    title: Choosing an AWS storage service
-    url: https://docs.aws.amazon.com/decision-guides/latest/decision-guides/choosing-aws-storage-service.html
+    title: Overview of AWS storage services
+    url: https://docs.aws.amazon.com/whitepapers/latest/aws-overview/storage-services.html
 - id: clf-3.6-026
   task_id: "3.6"
   topic: Opening an archived object
