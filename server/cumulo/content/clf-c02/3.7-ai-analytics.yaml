@@ -319,8 +319,8 @@
     near real time. SQL query services are aimed at reporting instead.
   keywords: [Amazon OpenSearch Service, full-text search, log analytics]
   reference:
-    title: Searching data in Amazon OpenSearch Service
-    url: https://docs.aws.amazon.com/opensearch-service/latest/developerguide/searching.html
+    title: What is Amazon OpenSearch Serverless?
+    url: https://docs.aws.amazon.com/opensearch-service/latest/developerguide/serverless-overview.html
 - id: clf-3.7-011
   task_id: "3.7"
   topic: Reading articles aloud
@@ -609,8 +609,8 @@
     Start with an AI service whenever one matches the task.
   keywords: [AI services, pretrained models, training data]
   reference:
-    title: What is Amazon Rekognition?
-    url: https://docs.aws.amazon.com/rekognition/latest/dg/what-is.html
+    title: Choosing an AWS machine learning service
+    url: https://docs.aws.amazon.com/decision-guides/latest/decision-guides/ml-guide.html
 - id: clf-3.7-020
   task_id: "3.7"
   topic: Captions for a live broadcast
