@@ -347,7 +347,7 @@
   explanation: >-
     AWS Amplify is the AWS offering for front-end web and mobile developers. It builds and hosts an app
     straight from a Git repository and adds backend features such as authentication and data with little
-    configuration. Amplify creates the underlying AWS resources, so a small team can deliver a full-stack
+    configuration. Amplify manages the underlying infrastructure, so a small team can deliver a full-stack
     application without first learning each service separately.
   keywords: [AWS Amplify, front-end, full-stack]
   reference:
@@ -505,7 +505,7 @@
       rationale: CodeBuild performs compilation and testing in managed environments that are created on demand, so those servers become unnecessary.
     - key: D
       text: The servers that collect its application traces
-      rationale: Collecting traces from running applications is the role of AWS X-Ray, and CodeBuild has no monitoring function.
+      rationale: Collecting traces from running applications is the role of AWS X-Ray, and CodeBuild does not monitor deployed applications.
   correct_keys: [C]
   explanation: >-
     AWS CodeBuild is a fully managed build service. It takes source code, compiles it, runs tests and produces
@@ -580,8 +580,8 @@
     trade-off is that users depend on a network connection.
   keywords: [End user computing, virtual desktops, bring-your-own-device]
   reference:
-    title: What is Amazon WorkSpaces?
-    url: https://docs.aws.amazon.com/workspaces/latest/adminguide/amazon-workspaces.html
+    title: Delivering desktops as a service
+    url: https://docs.aws.amazon.com/wellarchitected/latest/end-user-computing-lens/delivering-desktops-as-a-service.html
 - id: clf-3.8-019
   task_id: "3.8"
   topic: Capabilities of AWS IoT Core
