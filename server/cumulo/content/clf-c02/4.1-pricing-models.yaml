@@ -109,7 +109,7 @@
       rationale: AWS does not charge for data transferred in from the internet, although the upload requests and the storage are billed.
     - key: B
       text: From EC2 instances out to the internet
-      rationale: Outbound transfer to the internet is billed per GB once the small monthly free allowance has been used.
+      rationale: Outbound transfer to the internet is billed per GB , which adds up quickly for a company that sends out terabytes.
     - key: C
       text: From an S3 bucket to EC2 in the same Region
       rationale: Amazon S3 has no data transfer charge for sending objects to EC2 instances within the same Region.
@@ -351,8 +351,8 @@
     sharing is on by default, and the management account can turn it off.
   keywords: [consolidated billing, discount sharing, management account]
   reference:
-    title: Reserved Instances
-    url: https://docs.aws.amazon.com/awsaccountbilling/latest/aboutv2/ri-behavior.html
+    title: Billing examples for specific services
+    url: https://docs.aws.amazon.com/awsaccountbilling/latest/aboutv2/consolidatedbilling-other.html
 - id: clf-4.1-012
   task_id: "4.1"
   topic: Flexibility of regional reservations
@@ -450,8 +450,8 @@
     should match the steady baseline rather than the peak.
   keywords: [Savings Plans, hourly commitment, On-Demand rates]
   reference:
-    title: What are Savings Plans?
-    url: https://docs.aws.amazon.com/savingsplans/latest/userguide/what-is-savings-plans.html
+    title: Choosing a purchasing option for Amazon EC2
+    url: https://docs.aws.amazon.com/decision-guides/latest/decision-guides/ec2-purchasing-options-aws-how-to-choose.html
 - id: clf-4.1-015
   task_id: "4.1"
   topic: Best rate for one family in one Region
