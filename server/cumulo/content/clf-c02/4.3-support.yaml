@@ -194,8 +194,8 @@
     minutes for Business Support+, 15 for Enterprise Support and 5 for Unified Operations.
   keywords: [AWS Unified Operations, mission-critical, Domain Specialist Engineers]
   reference:
-    title: Case management
-    url: https://docs.aws.amazon.com/awssupport/latest/user/case-management.html
+    title: Benefits of Unified Operations
+    url: https://docs.aws.amazon.com/awssupport/latest/user/unified-operations-benefits.html
 - id: clf-4.3-007
   task_id: "4.3"
   topic: The role of a Technical Account Manager
@@ -290,8 +290,8 @@
     whereas Professional Services helps to design and build them.
   keywords: [AWS Professional Services, consultants, paid engagements]
   reference:
-    title: AWS Professional Services
-    url: https://docs.aws.amazon.com/whitepapers/latest/public-sector-cloud-transformation/aws-professional-services.html
+    title: Introduction to the AWS Cloud Adoption Framework
+    url: https://docs.aws.amazon.com/whitepapers/latest/overview-aws-cloud-adoption-framework/introduction.html
 - id: clf-4.3-010
   task_id: "4.3"
   topic: Kinds of AWS Partner
@@ -481,8 +481,8 @@
   explanation: >-
     AWS Countdown provides event management for critical business events, such as a product launch or a
     seasonal sale. It is included in Enterprise Support, where the Technical Account Manager leads the
-    preparation. Unified Operations comes with a subscription to Countdown Premium. Older study material
-    describes this kind of help as Infrastructure Event Management.
+    preparation. Unified Operations comes with a subscription to Countdown Premium. Some study material calls
+    this kind of help infrastructure event management.
   keywords: [AWS Countdown, event management, Enterprise Support]
   reference:
     title: AWS Support Plans
