@@ -10,11 +10,13 @@ import {
   SERVER_URL,
 } from './support/environment';
 
-const viteOptions = [
-  '--config dev/preview/vite.config.mts',
-  `--outDir "${getOutputDirectory('e2e-preview')}"`,
-  '--logLevel error',
-].join(' ');
+const previewDirectory = getOutputDirectory('e2e-preview');
+
+// `vite preview` allows one process for each project, so a static file server serves the build.
+const previewCommands = [
+  `npx vite build -c dev/preview/vite.config.mts --outDir "${previewDirectory}" --logLevel error`,
+  `python3 -m http.server ${PREVIEW_PORT} -b 127.0.0.1 -d "${previewDirectory}" 2>/dev/null`,
+];
 
 export default defineConfig({
   outputDir: getOutputDirectory('e2e-results'),
@@ -46,7 +48,7 @@ export default defineConfig({
     },
     {
       name: 'Preview',
-      command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions} --port ${PREVIEW_PORT}`,
+      command: previewCommands.join(' && '),
       cwd: ROOT_DIRECTORY,
       env: { PREVIEW_SERVER_URL: SERVER_URL },
       url: PREVIEW_URL,
