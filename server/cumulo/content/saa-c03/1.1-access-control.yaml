@@ -754,8 +754,8 @@
     Centralized root access lets the management account or a delegated administrator delete the root password, access keys and MFA devices of member accounts. When a root-only task arises, such as removing a bucket policy or queue policy that denies all principals, an administrator starts a short privileged session that is limited to that task. There are then no long-term root credentials to guard in those accounts.
   keywords: [Centralized root access, delegated administrator, privileged session]
   reference:
-    title: Centralize root access for member accounts
-    url: https://docs.aws.amazon.com/IAM/latest/UserGuide/id_root-enable-root-access.html
+    title: Perform a privileged task on an AWS Organizations member account
+    url: https://docs.aws.amazon.com/IAM/latest/UserGuide/id_root-user-privileged-task.html
 
 - id: saa-1.1-026
   task_id: "1.1"
@@ -847,8 +847,8 @@
     Amazon S3 treats a bucket and its objects as different resources. Bucket-level actions such as s3:ListBucket need the bucket ARN, and object-level actions such as s3:GetObject need an object ARN, written as the bucket name followed by a slash and a key pattern. A policy that covers both kinds of action must list both. A wildcard placed directly after the name can match unrelated buckets.
   keywords: [bucket ARN, object ARN, "s3:ListBucket", "s3:GetObject"]
   reference:
-    title: Grant read and write access to Amazon S3 bucket objects
-    url: https://docs.aws.amazon.com/IAM/latest/UserGuide/reference_policies_examples_s3_rw-bucket.html
+    title: How Amazon S3 works with IAM
+    url: https://docs.aws.amazon.com/AmazonS3/latest/userguide/security_iam_service-with-iam.html
 
 - id: saa-1.1-029
   task_id: "1.1"
