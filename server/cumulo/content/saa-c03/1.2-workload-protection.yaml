@@ -1495,8 +1495,8 @@
     By default, a Lambda function can reach the internet but not private resources in your VPC. Attaching it to the VPC reverses this, because all of its traffic then follows the route tables of the chosen subnets. Attaching it to a public subnet does not give it a public IPv4 address. To have both kinds of access, use private subnets with a route to a NAT gateway.
   keywords: [Lambda function, private subnets, NAT gateway]
   reference:
-    title: Giving Lambda functions access to resources in an Amazon VPC
-    url: https://docs.aws.amazon.com/lambda/latest/dg/configuration-vpc.html
+    title: Enable internet access for VPC-connected Lambda Event Functions
+    url: https://docs.aws.amazon.com/lambda/latest/dg/configuration-vpc-internet.html
 
 - id: saa-1.2-050
   task_id: "1.2"
