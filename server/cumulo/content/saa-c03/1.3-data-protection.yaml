@@ -238,7 +238,10 @@
       rationale: The material of a KMS key can never be exported, so other accounts must be given permission to use it instead.
   correct_keys: [B, D]
   explanation: >-
-    To use an encrypted snapshot, another account needs access to the snapshot and to its KMS key. An AWS managed key cannot be used outside its account, so the snapshot is first copied under a customer managed key whose key policy includes the recipient. The copy is then shared with that account ID. The same two-part rule applies to encrypted EBS snapshots and AMIs.
+    To use an encrypted snapshot, another account needs access to the snapshot and to its KMS key. An AWS managed
+    key cannot be used outside its account, so the snapshot is first copied under a customer managed key whose key
+    policy includes the recipient. The copy is then shared with that account ID. Sharing an encrypted EBS snapshot
+    also requires a customer managed key that the recipient can use.
   keywords: [encrypted snapshot, AWS managed key, customer managed key, key policy]
   reference:
     title: Sharing encrypted snapshots for Amazon RDS
@@ -847,8 +850,8 @@
     RDS automated backups are meant for operational recovery and last no longer than 35 days. For long-term retention, use snapshots that do not expire with that window. AWS Backup creates them according to a backup plan and removes each recovery point at the end of its retention period, with no scripting. Automated backups can stay on beside the plan to provide point-in-time recovery.
   keywords: [automated backups, long-term retention, AWS Backup, backup plan]
   reference:
-    title: Backup plans
-    url: https://docs.aws.amazon.com/aws-backup/latest/devguide/about-backup-plans.html
+    title: Backup plan options and configuration
+    url: https://docs.aws.amazon.com/aws-backup/latest/devguide/plan-options-and-configuration.html
 
 - id: saa-1.3-029
   task_id: "1.3"
@@ -1093,7 +1096,10 @@
       rationale: SCPs apply only to identities in the organization's accounts, so they are never evaluated for anonymous requests.
   correct_keys: [B, C]
   explanation: >-
-    S3 Block Public Access can be set on a bucket or on a whole account, and Amazon S3 applies the most restrictive combination. The account level therefore covers all buckets regardless of their own settings. Because an administrator could change it, pair it with a service control policy that denies the change. Together they form a preventive control, whereas AWS Config reacts only after exposure has begun.
+    S3 Block Public Access can be set on a bucket or on a whole account, and Amazon S3 applies the most restrictive
+    combination. The account level therefore covers all buckets regardless of their own settings. Because an
+    administrator could change it, pair it with a service control policy that denies the change. Together they form
+    a preventive control, whereas AWS Config reacts only after exposure has begun.
   keywords: [S3 Block Public Access, service control policy, preventive control]
   reference:
     title: Blocking public access to your Amazon S3 storage
@@ -1249,8 +1255,8 @@
     Changing a bucket's default encryption affects only later writes. Existing objects must be processed individually, either by copying each one over itself or by updating its encryption in place. S3 Batch Operations does this at scale from a manifest, such as an S3 Inventory report, and tracks progress. If the job uses copies in a versioned bucket, older versions keep their former encryption until they are removed.
   keywords: [default encryption, S3 Batch Operations, S3 Inventory]
   reference:
-    title: Setting default server-side encryption behavior for Amazon S3 buckets
-    url: https://docs.aws.amazon.com/AmazonS3/latest/userguide/bucket-encryption.html
+    title: Update object encryption with S3 Batch Operations
+    url: https://docs.aws.amazon.com/AmazonS3/latest/userguide/batch-ops-update-encryption.html
 
 - id: saa-1.3-042
   task_id: "1.3"
@@ -1432,8 +1438,8 @@
     AWS Private CA is a managed certificate authority for names and devices that are trusted only within an organization. It needs no public domain validation, protects the authority's keys, and publishes revocation information. When private certificates are requested through AWS Certificate Manager and attached to integrated services such as load balancers, they renew automatically. Clients must be configured to trust the private root.
   keywords: [AWS Private CA, certificate authority, private certificates]
   reference:
-    title: What is AWS Private CA?
-    url: https://docs.aws.amazon.com/privateca/latest/userguide/PcaWelcome.html
+    title: Private certificates in AWS Certificate Manager
+    url: https://docs.aws.amazon.com/acm/latest/userguide/private-certificates.title.html
 
 - id: saa-1.3-048
   task_id: "1.3"
