@@ -395,8 +395,8 @@
     other times. Rightsize before buying a commitment, or the discount locks in idle capacity.
   keywords: [minimum size, Horizontal scaling, Rightsize]
   reference:
-    title: Auto Scaling benefits for application architecture
-    url: https://docs.aws.amazon.com/autoscaling/ec2/userguide/auto-scaling-benefits.html
+    title: Review the size and granularity of EC2 instances (SAP Lens)
+    url: https://docs.aws.amazon.com/wellarchitected/latest/sap-lens/best-practice-17-4.html
 
 - id: saa-4.2-013
   task_id: "4.2"
@@ -482,7 +482,7 @@
   options:
     - key: A
       text: Replace each Application Load Balancer with a Network Load Balancer.
-      rationale: The agency would still pay for 20 load balancers, and the hourly rates of the two types are about the same.
+      rationale: The agency would still pay for 20 load balancers, because a Network Load Balancer also has a fixed hourly charge.
     - key: B
       text: Share one Network Load Balancer that has a TLS listener with 20 certificates.
       rationale: A Network Load Balancer can present the right certificate, but it does not read HTTP host headers to select a service.
