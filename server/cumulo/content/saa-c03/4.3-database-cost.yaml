@@ -55,10 +55,10 @@
       rationale: The database releases its capacity while nobody is connected and grows to about 16 GiB on its own when a curator needs it.
   correct_keys: [D]
   explanation: >-
-    Aurora Serverless v2 bills for the Aurora capacity units in use, each of which provides about 2 GiB of memory. The
-    minimum capacity sets the idle cost. A minimum of zero turns on automatic pause, so only storage is billed between
-    sessions, and resuming typically takes about 15 seconds. This suits intermittent workloads, while steady ones are
-    cheaper on reserved provisioned instances.
+    Aurora Serverless v2 bills for the Aurora capacity units in use, each of which provides about 2 GiB of memory.
+    The minimum capacity sets the idle cost. A minimum of zero turns on automatic pause, so only storage is billed
+    between sessions, and resuming typically takes about 15 seconds, or 30 seconds or more after a full day of
+    inactivity. This suits intermittent workloads, while steady ones are cheaper on reserved provisioned instances.
   keywords: [Aurora Serverless v2, minimum capacity, automatic pause]
   reference:
     title: Scaling to Zero ACUs with automatic pause and resume for Aurora serverless
@@ -115,7 +115,7 @@
       rationale: Serverless capacity does not lower the cost of well-utilized instances, and operations on the volume would be billed as before.
     - key: C
       text: Switch the cluster to Aurora I/O-Optimized.
-      rationale: Instance and storage prices rise by roughly $2,500 in total, but the $9,000 charge for operations disappears completely.
+      rationale: Instance and storage prices rise, but by much less than the $9,000 charge for operations, which disappears completely.
     - key: D
       text: Add an Aurora Replica, and send queries to it.
       rationale: A replica adds another instance charge, and it uses the same cluster volume, where every write is still billed.
@@ -730,5 +730,5 @@
     such as instance hours, allocated storage and backup storage, which shows where an optimization effort should begin.
   keywords: [AWS Cost Explorer, linked account, usage type]
   reference:
-    title: Analyzing your costs and usage with AWS Cost Explorer
-    url: https://docs.aws.amazon.com/cost-management/latest/userguide/ce-what-is.html
+    title: Filtering the data that you want to view
+    url: https://docs.aws.amazon.com/cost-management/latest/userguide/ce-filtering.html
