@@ -40,7 +40,7 @@
   options:
     - key: A
       text: Keep one NAT gateway, delete the other two, and route all private subnets to it.
-      rationale: Two hourly charges disappear, and the cross-zone transfer of 15 GB a month costs only a few cents.
+      rationale: Two hourly charges disappear, and the cross-zone transfer of 15 GB a month costs very little.
     - key: B
       text: Replace each NAT gateway with a small NAT instance in the same public subnet.
       rationale: Small NAT instances can be cheaper, but they are servers that the developers would have to patch and monitor.
@@ -145,8 +145,8 @@
     AWS Site-to-Site VPN is the economical hybrid link for modest traffic that can tolerate the internet. It is ready quickly, needs no contract, and encrypts with IPsec. For one VPC, end it on a virtual private gateway, and pay for a transit gateway only when several VPCs must share it. AWS Direct Connect becomes worthwhile when volumes are large and steady or latency must be consistent.
   keywords: [AWS Site-to-Site VPN, virtual private gateway, AWS Direct Connect]
   reference:
-    title: "Hybrid Connectivity: Cost"
-    url: https://docs.aws.amazon.com/whitepapers/latest/hybrid-connectivity/cost.html
+    title: Implement tiered connectivity based on workload requirements
+    url: https://docs.aws.amazon.com/wellarchitected/latest/hybrid-networking-lens/hncost03-bp01.html
 
 - id: saa-4.4-006
   task_id: "4.4"
@@ -268,8 +268,8 @@
     AWS Direct Connect bills for port hours and for data transfer out, and its rate per GB is well below the internet rate. A large, steady outbound volume therefore repays the fixed cost quickly, especially when only a cross connect within a colocation facility is needed. A VPN is cheaper to start, but its traffic travels over the internet and is priced accordingly.
   keywords: [AWS Direct Connect, port hours, data transfer out]
   reference:
-    title: "Hybrid Connectivity: Cost"
-    url: https://docs.aws.amazon.com/whitepapers/latest/hybrid-connectivity/cost.html
+    title: Use dedicated connection for high-volume predictable traffic
+    url: https://docs.aws.amazon.com/wellarchitected/latest/hybrid-networking-lens/hncost07-bp01.html
 
 - id: saa-4.4-010
   task_id: "4.4"
@@ -412,7 +412,7 @@
       rationale: A tiny instance easily handles this traffic for a fraction of a NAT gateway's hourly price and has no processing fee.
     - key: C
       text: Attach the VPCs to a transit gateway that leads to one NAT gateway.
-      rationale: Each VPC would trade its NAT gateway for a transit gateway attachment with a similar hourly charge, saving little or nothing.
+      rationale: Each VPC would trade its NAT gateway for a transit gateway attachment that is also billed by the hour, saving little or nothing.
     - key: D
       text: Replace each NAT gateway with a gateway VPC endpoint.
       rationale: A gateway endpoint costs nothing, but it reaches only Amazon S3 or DynamoDB rather than websites on the internet.
@@ -604,8 +604,8 @@
     Billing tools and metrics show how much a NAT gateway processed, but not for whom. VPC Flow Logs record the addresses, ports and bytes of each flow, and CloudWatch Logs Insights or Athena can total them by source and destination. The result points to the remedy, such as a VPC endpoint when most of the traffic turns out to go to an AWS service.
   keywords: [NAT gateway, VPC Flow Logs, CloudWatch Logs Insights]
   reference:
-    title: Flow log record examples
-    url: https://docs.aws.amazon.com/vpc/latest/userguide/flow-logs-records-examples.html
+    title: CloudWatch Logs Insights sample queries
+    url: https://docs.aws.amazon.com/AmazonCloudWatch/latest/logs/CWL_QuerySyntax-examples.html
 
 - id: saa-4.4-021
   task_id: "4.4"
@@ -727,5 +727,5 @@
     Inter-Region data transfer is billed every time bytes leave a Region, whereas transfer from S3 to EC2 within a Region is free. When the same data is read repeatedly from far away, it is cheaper to move it once. S3 Batch Replication copies the existing objects, and Cross-Region Replication then sends only new and changed ones. Endpoints and peering change the path, not this charge.
   keywords: [Inter-Region data transfer, S3 Batch Replication, Cross-Region Replication]
   reference:
-    title: Understanding data transfer charges
-    url: https://docs.aws.amazon.com/cur/latest/userguide/cur-data-transfers-charges.html
+    title: Replicating objects within and across Regions
+    url: https://docs.aws.amazon.com/AmazonS3/latest/userguide/replication.html
