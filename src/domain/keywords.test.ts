@@ -24,6 +24,10 @@ describe('splitByKeywords', () => {
     expect(listHighlights('It forwards records to RDS.', ['RDS'])).toEqual(['RDS']);
   });
 
+  it('does not match next to an accented letter', () => {
+    expect(listHighlights('SES envia para vários países.', ['SES'])).toEqual(['SES']);
+  });
+
   it('prefers the longest of overlapping keywords', () => {
     expect(listHighlights('Use S3 Glacier.', ['S3', 'S3 Glacier'])).toEqual(['S3 Glacier']);
   });

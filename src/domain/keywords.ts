@@ -3,6 +3,9 @@ export interface TextSegment {
   isKeyword: boolean;
 }
 
+/** `\w` alone omits the accented letters of Portuguese and Spanish AI explanations. */
+const WORD_CHARACTER = '[\\wÀ-ÿ]';
+
 /** Splits `text` at whole-word, case-insensitive matches. The longest keyword wins an overlap. */
 export function splitByKeywords(text: string, keywords: string[]): TextSegment[] {
   if (keywords.length === 0) {
@@ -14,7 +17,7 @@ export function splitByKeywords(text: string, keywords: string[]): TextSegment[]
     .join('|');
   // With one capture group, `split` returns the matches at the odd indexes.
   return text
-    .split(new RegExp(`(?<!\\w)(${alternatives})(?!\\w)`, 'i'))
+    .split(new RegExp(`(?<!${WORD_CHARACTER})(${alternatives})(?!${WORD_CHARACTER})`, 'i'))
     .map((segmentText, index) => ({ text: segmentText, isKeyword: index % 2 === 1 }))
     .filter(segment => segment.text !== '');
 }
