@@ -91,8 +91,7 @@ export class Session {
     try {
       await account.close();
       if (endReason === 'deleted') {
-        const { storage } = account.store;
-        await storage.removeRecords(await storage.listKeys(''));
+        await account.store.storage.removeAllRecords();
       }
       await this.dependencies.tokenStorage.clearCredentials();
       await this.dependencies.reminders.cancelReminder();

@@ -56,15 +56,26 @@ export class RecordStorage {
   }
 
   async removeRecords(keys: string[]): Promise<void> {
+    if (!this.isClosed) {
+      await this.removeKeys(keys);
+    }
+  }
+
+  /** Also works after `close`. */
+  async removeAllRecords(): Promise<void> {
+    await this.removeKeys(await this.listKeys(''));
+  }
+
+  /** Ignores later writes and removals, so that a response after the session changes nothing. */
+  close(): void {
+    this.isClosed = true;
+  }
+
+  private async removeKeys(keys: string[]): Promise<void> {
     if (keys.length > 0) {
       const storageKeys = keys.map(key => this.prefix + key);
       await this.enqueueOperation(() => this.storage.removeMany(storageKeys));
     }
-  }
-
-  /** Ignores later writes, so that a response that arrives after the session stores nothing. */
-  close(): void {
-    this.isClosed = true;
   }
 
   private enqueueOperation<T>(operation: () => Promise<T>): Promise<T> {

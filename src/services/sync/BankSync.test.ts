@@ -6,13 +6,14 @@ import {
   submitAttempt,
 } from '../../../test/accountActions';
 import { CLOUD_PRACTITIONER } from '../../../test/certifications';
-import { flushPromises, getTimestamp, setTime } from '../../../test/clock';
+import { advanceTime, flushPromises, getTimestamp, SECOND_MS, setTime } from '../../../test/clock';
 import { buildBank } from '../../../test/factories';
 import {
   launchAccount,
   launchDownloadScenario,
   launchOffline,
   launchScenario,
+  signIn,
 } from '../../../test/launchAccount';
 import { PREMIUM_DURATION_MS } from '../../../test/scenario';
 import { ConnectionError } from '../api/ApiError';
@@ -143,6 +144,21 @@ describe('the offline download', () => {
     await account.syncAccount();
 
     expect((await launchOffline(device)).store.state.bank?.questions).toEqual(buildBank());
+  });
+
+  it('keeps the previous bank when the session ends during an update', async () => {
+    const scenario = await launchDownloadScenario();
+    const { account, device, server, session } = scenario;
+    server.database.content.editQuestion('clf-1-0', { stem: 'Corrected stem' });
+    server.setMode({ type: 'delay', delayMs: SECOND_MS }, 'GET /questions');
+    device.enterForeground();
+    await flushPromises();
+
+    await session.signOut(account);
+    await advanceTime(SECOND_MS);
+
+    device.network.setOnline(false);
+    expect((await signIn(scenario)).store.state.bank?.questions).toEqual(buildBank());
   });
 
   it('follows the selected certification', async () => {
