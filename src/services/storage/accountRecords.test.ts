@@ -80,6 +80,16 @@ describe('an unreadable record', () => {
     expect(user.attempts).toHaveLength(2);
   });
 
+  it('of the entitlement does not erase the offline download', async () => {
+    const { device, corruptRecord } = await storeEveryRecord();
+    const bankKeys = device.storage.listKeys('/bank/');
+    corruptRecord('entitlement');
+
+    await launchOffline(device);
+
+    expect(device.storage.listKeys('/bank/')).toEqual(bankKeys);
+  });
+
   it('of a bank chunk is downloaded again', async () => {
     const { device } = await storeEveryRecord();
     device.storage.entries.set(device.storage.listKeys('/bank/clf-c02')[1], TRUNCATED_JSON);

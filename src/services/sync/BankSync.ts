@@ -97,7 +97,9 @@ export class BankSync {
   }
 
   private shouldKeepDownload(): boolean {
-    return this.store.state.isDownloadEnabled && this.isPremium();
+    const { isDownloadEnabled, entitlement } = this.store.state;
+    // An unknown entitlement is not a lapse.
+    return isDownloadEnabled && (entitlement === null || this.isPremium());
   }
 
   private isPremium(): boolean {
