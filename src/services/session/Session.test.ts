@@ -112,6 +112,17 @@ describe('signing out', () => {
     expect(device.tokenStorage.credentials).toBeNull();
   });
 
+  it('reports no storage failure when the reminder cannot be cancelled', async () => {
+    const { account, device, session } = await launchScenario();
+    jest
+      .spyOn(device.reminders, 'cancelReminder')
+      .mockRejectedValue(new Error('Cancellation failed'));
+
+    await session.signOut(account);
+
+    expect(session.observable.getState().status).toBe('signedOut');
+  });
+
   it('stops synchronizing', async () => {
     const { account, device, server, session } = await queueAttempts(1);
 

@@ -94,10 +94,12 @@ export class Session {
         await account.store.storage.removeAllRecords();
       }
       await this.dependencies.tokenStorage.clearCredentials();
-      await this.dependencies.reminders.cancelReminder();
     } catch {
       this.setState({ status: 'storageFailed' });
     }
+    await this.dependencies.reminders.cancelReminder().catch(() => {
+      // The next session replaces or cancels the reminder.
+    });
   }
 
   private getAccount(): Account | null {
