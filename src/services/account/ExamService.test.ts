@@ -148,6 +148,23 @@ describe('finishing', () => {
     },
   );
 
+  it('keeps an uploaded result when a failed write left its attempt unfinished', async () => {
+    const { account, device, user } = await startAttempt({ mode: 'quick' });
+    device.storage.isFull = true;
+    await answerQuestions(account);
+    await submitAttempt(account);
+    device.storage.isFull = false;
+    const restartedAccount = await launchAccount(device);
+    device.network.setOnline(false);
+
+    await submitAttempt(restartedAccount);
+
+    expect(restartedAccount.store.state).toMatchObject({
+      activeAttempt: null,
+      attempts: user.attempts,
+    });
+  });
+
   it('keeps the certification that the attempt started with', async () => {
     const { account, user } = await startAttempt({ mode: 'quick' });
     await answerQuestions(account, { correctCount: 7 });

@@ -102,6 +102,11 @@ export class ExamService {
     if (!activeAttempt) {
       return null;
     }
+    // A restart after a failed write can restore an attempt that the server has already scored.
+    if (this.store.state.attempts.some(({ id }) => id === activeAttempt.id)) {
+      this.discardAttempt();
+      return { attemptId: activeAttempt.id };
+    }
     const { clock } = this.dependencies;
     const attempt = gradeAttempt(
       activeAttempt,
