@@ -1,5 +1,6 @@
 """Reads question files, each a YAML list in the format of `QuestionContent`."""
 
+import re
 from collections.abc import Hashable, Iterable, Iterator
 from dataclasses import dataclass, field
 from typing import Any
@@ -8,7 +9,7 @@ import yaml
 from pydantic import ValidationError
 
 from cumulo.content.blueprints import CONTENT_DIRECTORY, load_blueprints
-from cumulo.content.error_messages import describe_content_error
+from cumulo.content.error_messages import describe_content_error, describe_yaml_error
 from cumulo.content.schemas import QuestionContent
 
 MAX_NESTING_DEPTH = 10
@@ -53,10 +54,29 @@ class QuestionLoader(yaml.CBaseLoader):
         return mapping
 
 
+def find_ambiguous_comments(data: bytes) -> set[tuple[int, int]]:
+    """Return the line and column of each " #" that may be meant as text, as in "the #1 cause"."""
+    return {
+        (index, match.start())
+        for index, line in enumerate(data.decode(errors="replace").splitlines())
+        for match in re.finditer(r" #\S", line)
+    }
+
+
 def check_structure(data: bytes) -> None:
-    """Refuse deep nesting, which overflows the loader's stack, and aliases, which multiply data."""
+    """Refuse valid YAML that would do harm.
+
+    Deep nesting overflows the loader's stack, aliases multiply data, and a comment truncates text.
+    """
+    ambiguous_comments = find_ambiguous_comments(data)
     depth = 0
     for event in yaml.parse(data, Loader=QuestionLoader):
+        mark = event.end_mark
+        if mark and (mark.line, mark.column) in ambiguous_comments:
+            raise ValueError(
+                f'"#" at line {mark.line + 1} would cut off the text; put the text in '
+                'quotes, or start a comment with "# "'
+            )
         if isinstance(event, yaml.AliasEvent):
             raise ValueError(f"alias *{event.anchor} is not supported; quote it if it is text")
         if isinstance(event, yaml.CollectionStartEvent):
@@ -73,8 +93,7 @@ def load_entries(data: bytes) -> list[object]:
         check_structure(data)
         entries = yaml.load(data, Loader=QuestionLoader)
     except yaml.MarkedYAMLError as error:
-        line_number = error.problem_mark.line + 1 if error.problem_mark else 1
-        raise ValueError(f"invalid YAML at line {line_number}: {error.problem}") from error
+        raise ValueError(describe_yaml_error(error)) from error
     except yaml.reader.ReaderError as error:
         raise ValueError(f"not UTF-8 text at byte {error.position}: {error.reason}") from error
     if not isinstance(entries, list):

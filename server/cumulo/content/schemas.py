@@ -2,11 +2,13 @@
 
 import hashlib
 import re
+import unicodedata
 from typing import Annotated
 
 from pydantic import (
     AfterValidator,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     Field,
     StringConstraints,
@@ -28,8 +30,16 @@ OPTION_REFERENCE = re.compile(
 
 
 def normalize_text(text: str) -> str:
-    # Browsers submit line breaks as CRLF, which must not count as a change.
-    text = text.replace("\r\n", "\n")
+    """Remove invisible differences, which would count as a change or hide a keyword."""
+    text = text.replace("\r\n", "\n").replace("\N{NO-BREAK SPACE}", " ")
+    return unicodedata.normalize("NFC", text)
+
+
+def lowercase_text(value: object) -> object:
+    return value.lower() if isinstance(value, str) else value
+
+
+def refuse_control_characters(text: str) -> str:
     if CONTROL_CHARACTER.search(text):
         raise ValueError("must not contain control characters")
     return text
@@ -53,9 +63,11 @@ def require_https_url(url: str) -> str:
     return url
 
 
-Text = Annotated[str, Field(min_length=1, max_length=4000), AfterValidator(normalize_text)]
+Normalized = AfterValidator(normalize_text)
+Printable = AfterValidator(refuse_control_characters)
+Text = Annotated[str, Field(min_length=1, max_length=4000), Normalized, Printable]
 Prose = Annotated[Text, AfterValidator(refuse_option_reference)]
-Topic = Annotated[str, Field(min_length=1, max_length=45), AfterValidator(normalize_text)]
+Topic = Annotated[str, Field(min_length=1, max_length=45), Normalized, Printable]
 Key = Annotated[str, StringConstraints(pattern=r"^[A-Za-z]$", to_upper=True)]
 
 
@@ -83,7 +95,7 @@ class QuestionContent(ContentModel):
     id: Annotated[ContentId, AfterValidator(str.lower)]
     task_id: str
     topic: Topic
-    difficulty: Difficulty
+    difficulty: Annotated[Difficulty, BeforeValidator(lowercase_text)]
     is_free: bool
     stem: Prose
     options: list[OptionContent] = Field(min_length=MIN_OPTION_COUNT, max_length=MAX_OPTION_COUNT)
