@@ -29,12 +29,12 @@ class Conflict:
 
 
 def diff_words(old_text: str, new_text: str) -> list[DiffSegment]:
-    old_words, new_words = (re.findall(r"\s*\S+", text) for text in (old_text, new_text))
+    old_words, new_words = (re.findall(r"\S+|\n", text) for text in (old_text, new_text))
     matcher = SequenceMatcher(a=old_words, b=new_words)
     segments = []
     for operation, old_start, old_end, new_start, new_end in matcher.get_opcodes():
-        old_part = "".join(old_words[old_start:old_end])
-        new_part = "".join(new_words[new_start:new_end])
+        old_part = " ".join(old_words[old_start:old_end])
+        new_part = " ".join(new_words[new_start:new_end])
         if operation == "equal":
             segments.append(DiffSegment("equal", old_part))
         else:
@@ -53,7 +53,8 @@ def find_conflict(
             values.get(name, "") for values in (original, stored, submitted)
         )
         is_edited = submitted_text != original_text
-        merged_values[name] = submitted_text if is_edited else stored_text
+        if merged_text := submitted_text if is_edited else stored_text:
+            merged_values[name] = merged_text
         if stored_text not in (original_text, submitted_text):
             submitted_diff = diff_words(original_text, submitted_text) if is_edited else None
             changes.append(

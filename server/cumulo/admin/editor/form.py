@@ -32,11 +32,11 @@ class OptionForm(Form):
     text = TextAreaField("Text", default="")
     rationale = TextAreaField("Rationale", default="")
 
-    def __init__(self, key: str, values: FormValues, *, is_required: bool) -> None:
+    def __init__(self, key: str, values: FormValues) -> None:
         super().__init__(MultiDict(values), prefix=f"option-{key}")
         self.key = key
         self.is_correct = key in values.get("correct_keys", "").split(LIST_SEPARATOR)
-        self.is_used = is_required or bool(self.text.data or self.rationale.data)
+        self.is_used = bool(self.text.data or self.rationale.data)
 
 
 def build_option_forms(values: FormValues, published_keys: Set[str]) -> list[OptionForm]:
@@ -47,10 +47,13 @@ def build_option_forms(values: FormValues, published_keys: Set[str]) -> list[Opt
     keys = list_option_keys(values)
     new_keys = [key for key in ascii_uppercase if key not in {*keys, *published_keys}]
     keys += new_keys[: max(MAX_OPTION_COUNT - len(keys), 0)]
-    return [
-        OptionForm(key, values, is_required=index < MIN_OPTION_COUNT)
-        for index, key in enumerate(keys)
-    ]
+    options = [OptionForm(key, values) for key in keys]
+
+    empty_options = [option for option in options if not option.is_used]
+    missing_count = max(MIN_OPTION_COUNT - (len(options) - len(empty_options)), 0)
+    for option in empty_options[:missing_count]:
+        option.is_used = True
+    return options
 
 
 class QuestionForm(Form):
@@ -100,7 +103,11 @@ class QuestionForm(Form):
 
     @property
     def invalid_fields(self) -> list[Field]:
-        return [field for form in (self, *self.options) for field in form if field.errors]
+        """In the order of the page, where the options follow `correct_keys`."""
+        fields = list(self)
+        index = fields.index(self.correct_keys) + 1
+        fields[index:index] = [field for option in self.options for field in option]
+        return [field for field in fields if field.errors]
 
     def get_field_label(self, field_name: str) -> str:
         if field_name in self:

@@ -5,6 +5,7 @@ import re
 from starlette.datastructures import FormData
 
 from cumulo.content.blueprints import get_blueprint_of_question
+from cumulo.content.schemas import normalize_text
 from cumulo.models import QuestionRow
 
 # Keyed by field name. An absent field is the same as an empty one.
@@ -39,11 +40,10 @@ def extract_submitted_values(form_data: FormData) -> FormValues:
     values = {}
     for name in form_data:
         text = LIST_SEPARATOR.join(sorted(map(str, form_data.getlist(name))))
-        values[name] = text.replace("\r\n", "\n").strip()
+        values[name] = normalize_text(text).strip()
     return values
 
 
 def list_option_keys(values: FormValues) -> list[str]:
-    """Return the keys of the options that have a text or a rationale."""
-    matches = [OPTION_FIELD_NAME.fullmatch(name) for name, value in values.items() if value]
+    matches = map(OPTION_FIELD_NAME.fullmatch, values)
     return list(dict.fromkeys(match[1] for match in matches if match))

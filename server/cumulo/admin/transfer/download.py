@@ -9,15 +9,16 @@ from cumulo.content.schemas import QuestionContent
 
 # A width that no text reaches, since a folded line is easy to break by hand.
 LINE_WIDTH = 1_000_000
+MAX_INLINE_TEXT_LENGTH = 60
 
 
 class QuestionDumper(yaml.CSafeDumper):
-    """Writes paragraphs as a block, and a list of strings on one line."""
+    """Writes prose as a block, where any punctuation is safe, and string lists on one line."""
 
 
 def represent_text(dumper: SafeRepresenter, text: str) -> yaml.Node:
-    style = "|" if "\n" in text else None
-    return dumper.represent_scalar("tag:yaml.org,2002:str", text, style)
+    is_prose = "\n" in text or (" " in text and len(text) > MAX_INLINE_TEXT_LENGTH)
+    return dumper.represent_scalar("tag:yaml.org,2002:str", text, "|" if is_prose else None)
 
 
 def represent_list(dumper: SafeRepresenter, items: list[object]) -> yaml.Node:

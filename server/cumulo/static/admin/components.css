@@ -139,7 +139,7 @@ code {
   width: 72px;
   height: 72px;
   border-radius: 24px;
-  background: linear-gradient(160deg, var(--brand), var(--on-accent));
+  background: linear-gradient(160deg, var(--brand-dark), var(--on-accent));
   color: var(--accent);
   font-size: 1.75rem;
   rotate: -8deg;

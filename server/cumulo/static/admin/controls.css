@@ -37,10 +37,6 @@ textarea.input {
   resize: vertical;
 }
 
-textarea.input:not([rows='2']) {
-  min-height: calc(3lh + 20px);
-}
-
 select.input {
   padding-right: 36px;
   background: var(--surface) url('chevron.svg') no-repeat right 12px center / 18px;
@@ -60,10 +56,31 @@ select.input {
 }
 
 .toggle input {
-  width: 18px;
-  height: 18px;
+  display: grid;
+  place-items: center;
+  width: 20px;
+  height: 20px;
   margin: 0;
-  accent-color: var(--selected);
+  border: 2px solid var(--border-strong);
+  border-radius: 6px;
+  color: var(--selected);
+  appearance: none;
+  cursor: pointer;
+}
+
+.toggle input:checked {
+  border-color: currentcolor;
+  background: currentcolor;
+}
+
+.toggle input:checked::after {
+  content: '';
+  width: 4px;
+  height: 8px;
+  margin-top: -2px;
+  border: solid var(--surface);
+  border-width: 0 2px 2px 0;
+  rotate: 45deg;
 }
 
 .segments {

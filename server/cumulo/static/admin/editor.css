@@ -20,6 +20,10 @@ html {
   gap: 4px;
 }
 
+.card > .stack textarea {
+  min-height: calc(3lh + 20px);
+}
+
 .option {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
@@ -27,7 +31,7 @@ html {
   padding: 4px 16px 16px;
   border: 1px solid var(--border);
   border-radius: 16px;
-  background: var(--background);
+  background: var(--surface-subtle);
 }
 
 .option:has(:checked) {
@@ -44,7 +48,7 @@ html {
 }
 
 .option .toggle input {
-  accent-color: var(--success);
+  color: var(--success);
 }
 
 .unused-option[open] summary,
@@ -58,7 +62,8 @@ html {
   display: flex;
   align-items: center;
   gap: 8px;
-  padding: 12px 12px 12px 24px;
+  padding: 12px 12px 12px 16px;
+  border: 1px solid rgb(255 255 255 / 12%);
   border-radius: 20px;
   background: var(--brand);
   box-shadow: 0 8px 24px rgb(13 17 43 / 25%);
@@ -85,7 +90,7 @@ html {
 
 .report .notice,
 .diff {
-  white-space: pre-wrap;
+  white-space: pre-line;
 }
 
 .resolved-reports summary {
@@ -105,7 +110,7 @@ html {
 }
 
 .conflict th:first-child {
-  width: 11rem;
+  width: 16%;
 }
 
 .conflict td {

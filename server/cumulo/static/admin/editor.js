@@ -3,6 +3,7 @@ import { fetchDocument, replaceContent } from './fragments.js';
 const PREVIEW_DELAY_MS = 200;
 
 const form = document.getElementById('question-form');
+const preview = document.getElementById('preview');
 const reports = document.getElementById('reports');
 const saveStatus = document.getElementById('save-status');
 const previewStatus = document.getElementById('preview-status');
@@ -25,6 +26,13 @@ function updateSaveStatus() {
   saveStatus.textContent = hasUnsavedChanges() ? 'Unsaved changes' : 'No changes';
 }
 
+function scrollPreviewToFocus() {
+  const element = preview.querySelector(`[data-fields~="${document.activeElement.name}"]`);
+  if (element) {
+    preview.scrollTop = element.offsetTop - (preview.clientHeight - element.offsetHeight) / 2;
+  }
+}
+
 async function updatePreview() {
   abortController?.abort();
   abortController = new AbortController();
@@ -32,7 +40,8 @@ async function updatePreview() {
   try {
     const options = { method: 'POST', body: serializeForm(), signal };
     const source = await fetchDocument('/admin/questions/preview', options);
-    document.getElementById('preview').replaceChildren(...source.body.childNodes);
+    preview.replaceChildren(...source.body.childNodes);
+    scrollPreviewToFocus();
     previewStatus.textContent = '';
   } catch {
     if (!signal.aborted) {
@@ -59,6 +68,7 @@ form.addEventListener('input', () => {
   clearTimeout(previewTimer);
   previewTimer = setTimeout(updatePreview, PREVIEW_DELAY_MS);
 });
+form.addEventListener('focusin', scrollPreviewToFocus);
 form.addEventListener('submit', () => {
   isSubmitting = true;
 });
@@ -71,4 +81,6 @@ for (const option of form.querySelectorAll('.unused-option')) {
   option.addEventListener('toggle', () => option.querySelector('textarea').focus());
 }
 reports?.addEventListener('submit', resolveReport);
+
+document.getElementById('close-link').search = sessionStorage.getItem('listQuery') ?? '';
 updateSaveStatus();

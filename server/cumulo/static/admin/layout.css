@@ -1,5 +1,6 @@
 .back-office {
   --page-width: 78rem;
+  --surface-subtle: color-mix(in srgb, var(--surface), var(--surface-muted));
 }
 
 .back-office .container {
@@ -84,7 +85,7 @@
 
 .columns {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(15rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(var(--column-width, 15rem), 100%), 1fr));
   gap: 16px;
 }
 
@@ -124,7 +125,7 @@ td {
 
 th {
   padding-block: 8px;
-  background: var(--background);
+  background: var(--surface-subtle);
   color: var(--text-secondary);
   font-size: 0.8125rem;
   font-weight: 600;
@@ -134,7 +135,8 @@ tr > :first-child {
   padding-left: 24px;
 }
 
-tr > :last-child {
+tr > :last-child,
+tr > :has(+ .wide-only:last-child) {
   padding-right: 24px;
 }
 
@@ -150,7 +152,7 @@ tr > :last-child {
 }
 
 .linked-row:hover {
-  background: var(--background);
+  background: var(--surface-subtle);
 }
 
 .linked-row a {

@@ -62,8 +62,12 @@
   color: var(--surface);
 }
 
-@media (width < 44rem) {
+@media (width < 64rem) {
   .card.filters {
-    grid-template-columns: repeat(2, minmax(0, 1fr));
+    grid-template-columns: minmax(0, 1.3fr) minmax(0, 1fr) auto;
+  }
+
+  .filters .stack:has(#domain) {
+    grid-column: span 2;
   }
 }

@@ -31,3 +31,6 @@ async function applyFilter({ target }) {
 for (const control of form.querySelectorAll('select, [type=checkbox]')) {
   control.addEventListener('change', applyFilter);
 }
+
+// The editor's Close link returns to the same filters and page.
+window.addEventListener('pagehide', () => sessionStorage.setItem('listQuery', location.search));

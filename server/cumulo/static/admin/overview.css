@@ -15,27 +15,16 @@ h2 a {
   line-height: 1;
 }
 
-/* The cards share rows, so that their bars align when one name wraps. */
-.columns > .card {
-  grid-row: span 5;
-  grid-template-rows: subgrid;
+.columns {
+  --column-width: 26rem;
 }
 
 .coverage {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) auto auto;
-  align-content: end;
+  grid-template-columns: minmax(0, 1fr) auto;
   align-items: center;
   gap: 2px 8px;
   font-size: 0.9375rem;
-}
-
-.coverage a {
-  grid-column: span 2;
-}
-
-.coverage > :last-child {
-  grid-column: span 2;
 }
 
 .coverage strong {
@@ -47,10 +36,6 @@ h2 a {
   grid-column: 1 / -1;
   width: 100%;
   height: 16px;
-}
-
-.coverage .chip {
-  margin: -3px 0 -3px 4px;
 }
 
 .track {

@@ -2,10 +2,11 @@
   position: sticky;
   top: 16px;
   grid-template-rows: auto minmax(0, 1fr);
-  max-height: calc(100vh - 32px);
+  max-height: calc(100vh - 88px);
 }
 
 .preview {
+  position: relative;
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 8px;
@@ -67,12 +68,10 @@
 }
 
 .preview a {
+  display: flex;
+  align-items: center;
+  gap: 4px;
   font-size: 0.875rem;
-}
-
-.preview a .icon {
-  margin-left: 4px;
-  vertical-align: text-bottom;
 }
 
 /* A skeleton line stands in for text that is not typed yet. */

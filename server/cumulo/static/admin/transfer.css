@@ -10,7 +10,7 @@
   padding: 24px 16px;
   border: 1px dashed var(--border-strong);
   border-radius: 16px;
-  background: var(--background);
+  background: var(--surface-subtle);
 }
 
 .file-field label {
@@ -56,25 +56,23 @@
 }
 
 .download:hover {
-  background: var(--background);
+  background: var(--surface-subtle);
 }
 
 .summary {
-  display: grid;
-  grid-template-columns: repeat(3, minmax(0, 1fr));
-  gap: 16px;
   margin: 0;
 }
 
 .summary > div {
-  padding: 16px;
-  border: 1px solid var(--border);
-  border-radius: 16px;
+  display: grid;
+  grid-template-columns: 6rem 4rem minmax(0, 1fr);
+  align-items: center;
+  gap: 16px;
+  padding: 16px 24px;
+  border-top: 1px solid var(--border);
 }
 
 .summary dt {
-  color: var(--text-secondary);
-  font-size: 0.875rem;
   font-weight: 600;
 }
 
@@ -83,8 +81,9 @@
 }
 
 .summary .count {
-  font-size: 1.75rem;
+  font-size: 1.5rem;
   font-weight: 800;
+  line-height: 1;
 }
 
 .summary .row {

@@ -9,7 +9,7 @@
   "signed_out": (
     "lock", "You're signed out",
     "Nothing is saved yet. Sign in, then come back and reload this page to send your changes again.",
-    "Sign in on a new tab", "/admin/sign-in",
+    "Sign in using a new tab", "/admin/sign-in",
   ),
   "cross_origin": (
     "lock", "Request blocked",

@@ -24,7 +24,10 @@
     </div>
     {% for domain in bank.domains %}
     <div class="coverage{{ ' below-weight' if domain.is_below_weight }}">
-      <a class="plain-link" href="/admin/questions?domain={{ domain.blueprint.id }}&amp;status=live">{{ domain.blueprint.name }}</a>
+      <p class="row">
+        <a class="plain-link" href="/admin/questions?domain={{ domain.blueprint.id }}&amp;status=live">{{ domain.blueprint.name }}</a>
+        {% if domain.is_below_weight %}<span class="chip warning">Needs more</span>{% endif %}
+      </p>
       <strong>{{ domain.share_pct }}%</strong>
       {# The bar's full width stands for 50%, which no domain's weight reaches. #}
       <svg aria-hidden="true">
@@ -32,10 +35,7 @@
         <rect class="share" y="4" width="{{ [2 * domain.share_pct, 100] | min }}%" height="8" rx="4"></rect>
         <rect class="weight" x="{{ 2 * domain.blueprint.weight_pct }}%" width="3" height="16" rx="1.5"></rect>
       </svg>
-      <p class="caption">
-        {{ format_count(domain.question_count, "question") }}
-        {% if domain.is_below_weight %}<span class="chip warning">Needs more</span>{% endif %}
-      </p>
+      <p class="caption">{{ format_count(domain.question_count, "question") }}</p>
       <p class="caption">Exam weight {{ domain.blueprint.weight_pct }}%</p>
     </div>
     {% endfor %}

@@ -4,6 +4,7 @@
 <p class="diff">
   {%- for kind, text in segments -%}
   {% if kind == "deleted" %}<del>{{ text }}</del>{% elif kind == "inserted" %}<ins>{{ text }}</ins>{% else %}{{ text }}{% endif %}
+  {{- " " }}
   {%- endfor -%}
 </p>
 {% endmacro %}
@@ -14,8 +15,8 @@
     <div>
       <h2 id="conflict-heading">Someone else changed this question</h2>
       <p class="secondary">
-        Your edit isn't saved yet. The form below now has their changes and yours. Where you both
-        changed a field, it has yours. Check it, then save again.
+        Your edit isn't saved yet. The form below now combines it with theirs. Check these fields,
+        then save again.
       </p>
     </div>
   </div>
@@ -33,7 +34,7 @@
           <span class="chip">None, so theirs is kept</span>
           {% else %}
           {{ render_diff(change.submitted_diff) }}
-          <span class="chip warning">Replaces theirs unless you combine them</span>
+          <span class="chip warning">Replaces theirs if you save as is</span>
           {% endif %}
         </td>
       </tr>

@@ -63,7 +63,7 @@
     </section>
     <div class="save-bar">
       <p id="save-status" role="status"></p>
-      <a class="button on-brand" href="/admin/questions">Close</a>
+      <a class="button on-brand" id="close-link" href="/admin/questions">Close</a>
       <button class="button">{{ render_icon("check") }}Save question</button>
     </div>
   </form>

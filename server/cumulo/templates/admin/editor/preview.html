@@ -1,6 +1,7 @@
 {% from "admin/components.html" import render_icon %}
+{# `data-fields` names the form fields that an element shows. #}
 {% set correct_count = form.used_options | selectattr("is_correct") | list | length %}
-<div class="row">
+<div class="row" data-fields="topic task difficulty tier stem">
   {% if preview.domain_name %}<span class="chip">{{ preview.domain_name }}</span>{% endif %}
   <span class="chip">{{ form.difficulty.data | capitalize }}</span>
   {% if correct_count > 1 %}<span class="chip accent">Choose {{ correct_count }}</span>{% endif %}
@@ -13,7 +14,7 @@
   {% endfor %}
 </div>
 {% for option in form.used_options %}
-<div class="preview-option{{ ' correct' if option.is_correct }}">
+<div class="preview-option{{ ' correct' if option.is_correct }}" data-fields="{{ option.text.name }} {{ option.rationale.name }}">
   {% if option.is_correct %}
   <div class="verdict">{{ render_icon("check") }}Correct answer</div>
   {% endif %}
@@ -21,7 +22,7 @@
   <p class="secondary">{{ option.rationale.data }}</p>
 </div>
 {% endfor %}
-<div class="preview-explanation stack">
+<div class="preview-explanation stack" data-fields="explanation keywords reference_title reference_url">
   <h3 class="row">{{ render_icon("book") }}Explanation</h3>
   <p>
     {%- for text, is_keyword in preview.explanation_segments -%}

@@ -1,5 +1,5 @@
 {% from "admin/components.html" import render_icon %}
-<section class="card" aria-labelledby="summary-heading">
+<section class="card flush" aria-labelledby="summary-heading">
   <div class="outcome" role="status">
     <span class="icon-tile success">{{ render_icon("check") }}</span>
     <div>
