@@ -1,4 +1,4 @@
-"""Generates a learner's past attempts, and uploads them as the app would."""
+"""Generates a learner's past attempts, and scores and stores them like uploads."""
 
 import math
 from collections.abc import Sequence
@@ -9,15 +9,17 @@ from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from cumulo.attempts.grading import grade_upload
 from cumulo.attempts.schemas import AnswerUpload, AttemptUpload
 from cumulo.attempts.scoring import FULL_LENGTH
-from cumulo.attempts.upload import upload_attempt
+from cumulo.attempts.upload import credit_xp, insert_attempt, load_question_versions
 from cumulo.attempts.validation import MAX_FREE_LENGTH
 from cumulo.entitlements.service import get_entitlement
 from cumulo.enums import AttemptMode, AttemptState
 from cumulo.models import UserRow
+from cumulo.progress.service import recompute_mistakes, recompute_streak
 from cumulo.questions.schemas import Question
-from cumulo.questions.service import get_question_delta
+from cumulo.questions.service import get_certification, get_question_delta
 
 FIRST_ACCURACY = 0.5
 LAST_ACCURACY = 0.85
@@ -109,6 +111,10 @@ async def seed_history(
     bank = (await get_question_delta(db, certification_id, None, is_premium=is_premium)).questions
     if not bank:
         return
+    certification = await get_certification(db, certification_id)
+    question_ids = [question.id for question in bank]
+    versions = await load_question_versions(db, question_ids)
+
     random = Random(user.email)
     random.shuffle(bank)
     question_cycle = cycle(bank)
@@ -121,4 +127,8 @@ async def seed_history(
         accuracy = FIRST_ACCURACY + improvement + random.uniform(-ACCURACY_NOISE, ACCURACY_NOISE)
         submitted_at = get_submission_time(attempt_count - 1 - index, attempt_count, now)
         upload = build_attempt(mode, questions, accuracy, submitted_at, random)
-        await upload_attempt(db, user.id, upload, now)
+        attempt = grade_upload(upload, versions, certification.pass_mark_pct, now)
+        await insert_attempt(db, user, attempt)
+        await credit_xp(db, user, attempt, now)
+    await recompute_mistakes(db, user.id, question_ids)
+    await recompute_streak(db, user)

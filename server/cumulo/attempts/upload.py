@@ -28,16 +28,18 @@ async def upload_attempt(
     if attempt is None:
         certification = await questions.get_certification(db, upload.certification_id)
         entitlement = await entitlements.get_entitlement(db, user_id, now)
-        versions = await load_question_versions(db, upload)
+        question_ids = [answer.question_id for answer in upload.answers]
+        versions = await load_question_versions(db, question_ids)
         validate_upload(upload, versions, premium_until=entitlement.expires_at)
         attempt = grade_upload(upload, versions, certification.pass_mark_pct, now)
         await insert_attempt(db, user, attempt)
-        await credit_attempt(db, user, attempt, now)
+        await credit_xp(db, user, attempt, now)
+        await progress.recompute_mistakes(db, user_id, question_ids)
+        await progress.recompute_streak(db, user)
     return AttemptUploadResult(attempt=attempt, progress=await progress.get_progress(db, user, now))
 
 
-async def load_question_versions(db: AsyncSession, upload: AttemptUpload) -> QuestionVersions:
-    question_ids = [answer.question_id for answer in upload.answers]
+async def load_question_versions(db: AsyncSession, question_ids: list[str]) -> QuestionVersions:
     rows = await db.scalars(
         select(QuestionVersionRow).where(match_any(QuestionVersionRow.question_id, question_ids))
     )
@@ -61,16 +63,12 @@ async def insert_attempt(db: AsyncSession, user: UserRow, attempt: Attempt) -> N
     ]
     await insert_rows(db, AttemptRow, [attempt_row])
     await insert_rows(db, AnswerRow, answer_rows)
-
-
-async def credit_attempt(db: AsyncSession, user: UserRow, attempt: Attempt, now: datetime) -> None:
-    credited_xp = 0 if attempt.rejection_reason else attempt.xp_earned
-    is_current_week = get_week_start(min(attempt.submitted_at, now)) == get_week_start(now)
-    if credited_xp > 0 and is_current_week:
-        await ranking.add_weekly_xp(db, user.id, credited_xp, now)
-
-    question_ids = [answer.question_id for answer in attempt.answers]
-    await progress.recompute_mistakes(db, user.id, question_ids)
-    user.streak_days, user.last_active_date = await progress.recompute_streak(db, user.id)
-    user.total_xp += credited_xp
     user.attempt_count += 1
+
+
+async def credit_xp(db: AsyncSession, user: UserRow, attempt: Attempt, now: datetime) -> None:
+    if attempt.rejection_reason or attempt.xp_earned == 0:
+        return
+    user.total_xp += attempt.xp_earned
+    if get_week_start(min(attempt.submitted_at, now)) == get_week_start(now):
+        await ranking.add_weekly_xp(db, user.id, attempt.xp_earned, now)

@@ -9,7 +9,7 @@ from cumulo.models import AnswerRow, AttemptRow, MistakeRow, UserRow
 from cumulo.progress.mistakes import calculate_mistake
 from cumulo.progress.ranks import get_rank_id
 from cumulo.progress.schemas import Mistake, Progress
-from cumulo.progress.streaks import Streak, calculate_streak
+from cumulo.progress.streaks import calculate_streak
 from cumulo.ranking import service as ranking
 from cumulo.ranking.weeks import get_week_start
 
@@ -29,7 +29,7 @@ async def get_progress(db: AsyncSession, user: UserRow, now: datetime) -> Progre
         weekly_xp=weekly_score.xp if weekly_score else 0,
         streak_days=user.streak_days,
         last_active_date=user.last_active_date,
-        mistakes=[Mistake.model_validate(row) for row in mistakes],
+        mistakes=[Mistake.model_validate(row._asdict()) for row in mistakes],
     )
 
 
@@ -55,8 +55,8 @@ async def recompute_mistakes(db: AsyncSession, user_id: UUID, question_ids: list
     await upsert_rows(db, MistakeRow, rows)
 
 
-async def recompute_streak(db: AsyncSession, user_id: UUID) -> Streak:
+async def recompute_streak(db: AsyncSession, user: UserRow) -> None:
     active_dates = await db.scalars(
-        select(AttemptRow.active_date).where(AttemptRow.user_id == user_id).distinct()
+        select(AttemptRow.active_date).where(AttemptRow.user_id == user.id).distinct()
     )
-    return calculate_streak(active_dates)
+    user.streak_days, user.last_active_date = calculate_streak(active_dates)

@@ -85,6 +85,14 @@ def test_an_attempt_from_a_wrong_clock_earns_its_xp(learner, year):
     assert result["progress"]["totalXp"] == 96
 
 
+def test_an_attempt_survives_a_clock_that_jumps_across_the_whole_range(learner):
+    result = learner.upload_attempt(
+        startedAt="1900-01-01T00:00:00Z", submittedAt="3000-01-01T00:00:00+23:59"
+    )
+
+    assert learner.get_json("/attempts")["attempts"] == [result["attempt"]]
+
+
 def test_an_attempt_from_the_far_future_is_moved_to_the_present(learner):
     attempt = learner.upload_attempt(submitted_at=START_TIME + timedelta(days=400))["attempt"]
 
