@@ -44,6 +44,9 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
 
 
 async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+    # FastAPI raises 400 only for a body that it cannot parse.
+    if error.status_code == HTTPStatus.BAD_REQUEST:
+        return await handle_api_error(request, InvalidRequestError(f"body: {error.detail}"))
     code = HTTPStatus(error.status_code).name.lower()
     return build_error_response(error.status_code, code, error.detail, error.headers)
 

@@ -27,22 +27,13 @@ def test_a_body_over_1_mb_with_no_declared_length_is_refused(learner):
         pytest.param(b'{"xpEarned": NaN}', id="NaN"),
         pytest.param(b'{"startedAt": 1e400}', id="infinite date"),
         pytest.param(b'{"certificationId": "\\ud800"}', id="lone surrogate"),
-    ],
-)
-def test_an_invalid_body_is_a_validation_error(learner, body):
-    assert get_error(post_body(learner, body)) == (422, "validation_error")
-
-
-@pytest.mark.parametrize(
-    "body",
-    [
         pytest.param(b"[" * 400_000 + b"]" * 400_000, id="deep nesting"),
         pytest.param(b"9" * 100_000, id="huge number"),
         pytest.param(b'{"id": "\xff"}', id="invalid UTF-8"),
     ],
 )
-def test_an_unparsable_body_is_a_bad_request(learner, body):
-    assert get_error(post_body(learner, body)) == (400, "bad_request")
+def test_an_invalid_body_is_a_validation_error(learner, body):
+    assert get_error(post_body(learner, body)) == (422, "validation_error")
 
 
 def test_a_lone_surrogate_in_a_token_is_a_validation_error(learner):

@@ -6,7 +6,7 @@ import pytest
 import schemathesis
 from hypothesis import HealthCheck, settings
 from schemathesis.checks import not_a_server_error
-from schemathesis.specs.openapi.checks import response_schema_conformance
+from schemathesis.specs.openapi.checks import response_schema_conformance, status_code_conformance
 
 from cumulo.api import create_api
 from cumulo.integrations.clock import SystemClock
@@ -41,5 +41,7 @@ def test_generated_requests_are_authenticated(call_options):
 
 @schema.parametrize()
 @settings(max_examples=40, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
-def test_a_generated_request_gets_a_well_formed_response_and_no_500(case, call_options):
-    case.call_and_validate(**call_options, checks=[not_a_server_error, response_schema_conformance])
+def test_a_generated_request_gets_a_documented_response_and_no_500(case, call_options):
+    checks = [not_a_server_error, status_code_conformance, response_schema_conformance]
+
+    case.call_and_validate(**call_options, checks=checks)
