@@ -30,6 +30,7 @@ body,
   margin: 0;
   overflow: hidden;
   text-rendering: geometricPrecision;
+  font-synthesis: none;
 }
 
 #root {

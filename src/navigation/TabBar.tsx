@@ -9,7 +9,7 @@ import TrophyIcon from 'lucide-react-native/icons/trophy';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, useWindowDimensions, View } from 'react-native';
+import { Animated, Platform, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../components/atoms/AppText';
 import { Icon } from '../components/atoms/Icon';
@@ -28,6 +28,9 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Progress: ChartLineIcon,
   Profile: UserRoundIcon,
 };
+
+/** React Native maps the `tab` role to no VoiceOver trait. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const BAR_MARGIN = 14;
 const BAR_PADDING = 9;
@@ -55,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(`tabs.${name}`)}
               aria-selected={isActive}
               onPress={() => navigation.navigate(name)}

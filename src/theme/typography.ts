@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-/** PostScript names, which select the same file on iOS and Android. Never set `fontWeight`. */
+/** PostScript names, which select the same file on iOS and Android. `Text` takes no `fontWeight`. */
 export const fontFamilies = {
   regular: 'BricolageGrotesque-Regular',
   medium: 'BricolageGrotesque-Medium',

@@ -1,13 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 export function ErrorText({ message, align }: { message: string; align?: 'center' }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
     <AppText role="alert" variant="label" weight="medium" color="danger" align={align}>
       {message}

@@ -22,7 +22,7 @@ export function RankBadge({ rankId, size }: { rankId: RankId; size: number }): R
   const gradientId = useId();
   const { light, base, emblem } = rankColors[rankId];
   return (
-    <View role="img" aria-label={t('ranks.badge', { rank: t(`ranks.${rankId}`) })}>
+    <View accessible role="img" aria-label={t('ranks.badge', { rank: t(`ranks.${rankId}`) })}>
       <Svg width={size} height={size} viewBox="0 0 64 64">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">

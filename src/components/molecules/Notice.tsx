@@ -3,6 +3,7 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../theme/ThemeContext';
 import { radii } from '../../theme/dimensions';
 import { layout } from '../../theme/layout';
@@ -25,10 +26,11 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { background, foreground } = tones[tone];
+  useAnnouncement(message);
   return (
     <View
       role="alert"
-      aria-live="polite"
+
       style={[layout.tightRow, styles.notice, { backgroundColor: useColors()[background] }]}
     >
       <Icon icon={icon} color={foreground} size={18} />

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Circle, G, Path, Svg, Text as SvgText } from 'react-native-svg';
+import { Circle, G, Path, Svg } from 'react-native-svg';
 
 import { useCountUp } from '../../hooks/useCountUp';
 import { useColors } from '../../theme/ThemeContext';
-import { fontFamilies } from '../../theme/typography';
+import { ChartText } from '../atoms/ChartText';
 
 const VIEW_SIZE = 152;
 const CENTER = VIEW_SIZE / 2;
@@ -51,27 +51,27 @@ export function ScoreRing({ scorePct, passMarkPct, size, caption }: ScoreRingPro
           <Path d={PASS_MARK_PATH} stroke={colors.brandDark} strokeWidth={7} />
           <Path d={PASS_MARK_PATH} stroke={colors.onBrand} strokeWidth={3} />
         </G>
-        <SvgText
+        <ChartText
           x={CENTER}
           y={caption ? 82 : 89}
           textAnchor="middle"
           fill={colors.onBrand}
-          fontFamily={fontFamilies.extraBold}
+          weight="extraBold"
           fontSize={scorePct === 100 ? 35 : 40}
         >
           {t('format.percent', { value: shownPct })}
-        </SvgText>
+        </ChartText>
         {caption !== undefined && (
-          <SvgText
+          <ChartText
             x={CENTER}
             y={103}
             textAnchor="middle"
             fill={colors.onBrandSecondary}
-            fontFamily={fontFamilies.medium}
+            weight="medium"
             fontSize={13}
           >
             {caption}
-          </SvgText>
+          </ChartText>
         )}
       </Svg>
     </View>

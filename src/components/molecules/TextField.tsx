@@ -74,5 +74,10 @@ const useStyles = createStyles(colors => ({
     fontSize: typography.body.fontSize,
     color: colors.text,
   },
-  multilineInput: { minHeight: 84, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  multilineInput: {
+    minHeight: 84,
+    maxHeight: 120,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
 }));

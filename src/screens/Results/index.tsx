@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
@@ -15,6 +16,7 @@ import { useAttemptQuestions } from '../../hooks/useAttemptQuestions';
 import { useAttempt } from '../../hooks/useAttempts';
 import { useCertification } from '../../hooks/useCertification';
 import type { RootScreenProps } from '../../navigation/routes';
+import { layout } from '../../theme/layout';
 import { type AnswerFilter, listAnswerIndexes } from './answerFilters';
 import { AnswerRow } from './components/AnswerRow';
 import { FilterChips } from './components/FilterChips';
@@ -47,52 +49,56 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
   };
 
   return (
-    <Screen isBranded>
-      <ScreenList
-        hasFooter
-        hero={<ScoreHeader attempt={attempt} />}
-        header={
-          <>
-            <StorageNotice />
-            <ResultNotices attempt={attempt} passMarkPct={passMarkPct} />
-            <DomainAccuracyCard
-              title={t('results.byDomain')}
-              accuracies={accuracies}
-              passMarkPct={passMarkPct}
-            />
-            <AdBanner placement="results" />
-            <FilterChips answers={answers} selectedFilter={filter} onChange={setFilter} />
-            {filter !== 'all' && shownIndexes.length === 0 && (
-              <Card>
-                <SecondaryText variant="body" align="center">
-                  {t(`results.emptyFilter.${filter}`)}
-                </SecondaryText>
-              </Card>
+    <>
+      <View aria-hidden={reachedRankId !== undefined} style={layout.fill}>
+        <Screen isBranded>
+          <ScreenList
+            hasFooter
+            hero={<ScoreHeader attempt={attempt} />}
+            header={
+              <>
+                <StorageNotice />
+                <ResultNotices attempt={attempt} passMarkPct={passMarkPct} />
+                <DomainAccuracyCard
+                  title={t('results.byDomain')}
+                  accuracies={accuracies}
+                  passMarkPct={passMarkPct}
+                />
+                <AdBanner placement="results" />
+                <FilterChips answers={answers} selectedFilter={filter} onChange={setFilter} />
+                {filter !== 'all' && shownIndexes.length === 0 && (
+                  <Card>
+                    <SecondaryText variant="body" align="center">
+                      {t(`results.emptyFilter.${filter}`)}
+                    </SecondaryText>
+                  </Card>
+                )}
+              </>
+            }
+            items={shownIndexes}
+            getKey={String}
+            renderRow={index => (
+              <AnswerRow
+                index={index}
+                answer={answers[index]}
+                domains={domains}
+                topic={questionsById.get(answers[index].questionId)?.topic}
+                onPress={() => openReview(index)}
+              />
             )}
-          </>
-        }
-        items={shownIndexes}
-        getKey={String}
-        renderRow={index => (
-          <AnswerRow
-            index={index}
-            answer={answers[index]}
-            domains={domains}
-            topic={questionsById.get(answers[index].questionId)?.topic}
-            onPress={() => openReview(index)}
           />
-        )}
-      />
-      <ScreenFooter>
-        <Button label={t('common.done')} tone="neutral" onPress={() => navigation.goBack()} />
-        <FooterButton label={t('results.reviewAnswers')} onPress={openReview} />
-      </ScreenFooter>
+          <ScreenFooter>
+            <Button label={t('common.done')} tone="neutral" onPress={() => navigation.goBack()} />
+            <FooterButton label={t('results.reviewAnswers')} onPress={openReview} />
+          </ScreenFooter>
+        </Screen>
+      </View>
       {reachedRankId && (
         <RankUpDialog
           rankId={reachedRankId}
           onClose={() => navigation.setParams({ reachedRankId: undefined })}
         />
       )}
-    </Screen>
+    </>
   );
 }

@@ -26,7 +26,8 @@ export class Session {
 
   async restoreSession(): Promise<void> {
     try {
-      const credentials = await this.dependencies.tokenStorage.loadCredentials();
+      // Unreadable credentials count as none, since signing in again replaces them.
+      const credentials = await this.dependencies.tokenStorage.loadCredentials().catch(() => null);
       if (credentials) {
         await this.openAccount(credentials, null);
       } else {

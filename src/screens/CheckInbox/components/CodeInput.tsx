@@ -28,7 +28,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactE
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
+
         style={[StyleSheet.absoluteFill, styles.input]}
       />
       <View aria-hidden style={styles.boxes}>

@@ -1,11 +1,12 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/atoms/AppText';
 import { BrandHeader } from '../../../components/atoms/BrandHeader';
 import { Heading } from '../../../components/atoms/Heading';
 import { type ActiveAttempt, countAnswers } from '../../../domain/activeAttempt';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme/dimensions';
 import { layout } from '../../../theme/layout';
 import { COMPACT_FONT_SCALE } from '../../../theme/typography';
@@ -29,9 +30,7 @@ export function RunnerHeader({
     t('runner.left', { count: unansweredCount }),
   ];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(counter);
-  }, [counter]);
+  useAnnouncement(counter);
 
   return (
     <BrandHeader style={styles.header}>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, Path, Svg, Text as SvgText } from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 
+import { ChartText } from '../../../components/atoms/ChartText';
 import { useColors } from '../../../theme/ThemeContext';
-import { fontFamilies } from '../../../theme/typography';
 import { calculateTrendGeometry } from '../trendGeometry';
 
 export const CHART_HEIGHT = 124;
@@ -50,25 +50,19 @@ export function TrendChart({ scores, passMarkPct, width }: TrendChartProps): Rea
         />
       ))}
       <Circle cx={lastPoint.x} cy={lastPoint.y} r={7} fill={colors.chart} />
-      <SvgText
+      <ChartText
         x={lastPoint.x}
         y={lastPoint.y - 13}
         textAnchor="middle"
         fill={colors.text}
-        fontFamily={fontFamilies.bold}
+        weight="bold"
         fontSize={14}
       >
         {t('format.percent', { value: scores[lastIndex] })}
-      </SvgText>
-      <SvgText
-        x={26}
-        y={LEGEND_Y + 4}
-        fill={colors.textSecondary}
-        fontFamily={fontFamilies.medium}
-        fontSize={12}
-      >
+      </ChartText>
+      <ChartText x={26} y={LEGEND_Y + 4} fill={colors.textSecondary} weight="medium" fontSize={12}>
         {t('results.passMark', { passMarkPct })}
-      </SvgText>
+      </ChartText>
     </Svg>
   );
 }

@@ -15,6 +15,7 @@ import { SecondaryText } from '../../../components/atoms/SecondaryText';
 import { Skeleton } from '../../../components/atoms/Skeleton';
 import { HighlightedText } from '../../../components/molecules/HighlightedText';
 import { FREE_AI_DAILY_LIMIT } from '../../../domain/premium';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorKey } from '../../../i18n/errorKeys';
 import { useRootNavigation } from '../../../navigation/routes';
@@ -65,7 +66,6 @@ function ExplanationRequest({
   requestExplanation,
 }: AiExplanationState): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const isOnline = useIsOnline();
   const [isRequested, setIsRequested] = useState(false);
 
@@ -78,20 +78,7 @@ function ExplanationRequest({
     return <Skeleton heights={[14, 14, 14, 14]} color="surface" />;
   }
   if (isRequested && remainingCount === 0) {
-    return (
-      <>
-        <View role="alert" aria-live="polite" style={layout.tightStack}>
-          <AppText weight="semiBold">{t('ai.limitTitle')}</AppText>
-          <SecondaryText>{t('ai.limitMessage', { limit: FREE_AI_DAILY_LIMIT })}</SecondaryText>
-        </View>
-        <Button
-          label={t('ai.upgrade')}
-          icon={CrownIcon}
-          tone="ai"
-          onPress={() => navigation.navigate('Paywall')}
-        />
-      </>
-    );
+    return <LimitMessage />;
   }
   if (error && isOnline) {
     return (
@@ -105,6 +92,26 @@ function ExplanationRequest({
     <>
       <SecondaryText>{t(isOnline ? 'ai.hint' : 'ai.offline')}</SecondaryText>
       <Button label={t('ai.explain')} tone="ai" isDisabled={!isOnline} onPress={sendRequest} />
+    </>
+  );
+}
+
+function LimitMessage(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  useAnnouncement(t('ai.limitTitle'));
+  return (
+    <>
+      <View role="alert" style={layout.tightStack}>
+        <AppText weight="semiBold">{t('ai.limitTitle')}</AppText>
+        <SecondaryText>{t('ai.limitMessage', { limit: FREE_AI_DAILY_LIMIT })}</SecondaryText>
+      </View>
+      <Button
+        label={t('ai.upgrade')}
+        icon={CrownIcon}
+        tone="ai"
+        onPress={() => navigation.navigate('Paywall')}
+      />
     </>
   );
 }

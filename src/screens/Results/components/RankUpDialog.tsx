@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/atoms/AppText';
 import { Button } from '../../../components/atoms/Button';
 import { Heading } from '../../../components/atoms/Heading';
 import { RankBadge } from '../../../components/atoms/RankBadge';
-import { Overlay } from '../../../components/organisms/Overlay';
 import type { RankId } from '../../../domain/models';
 import { getNextRank, RANKS } from '../../../domain/ranks';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { createStyles } from '../../../theme/createStyles';
 import { radii, spacing } from '../../../theme/dimensions';
 import { getBrandGradient } from '../../../theme/gradients';
 import { BadgeBurst } from './BadgeBurst';
 
+/** Covers its screen without a `Modal`, which iOS can fail to present during a transition. */
 export function RankUpDialog({
   rankId,
   onClose,
@@ -25,8 +26,15 @@ export function RankUpDialog({
   const styles = useStyles();
   const nextRank = getNextRank(rankId);
   const title = t('rankUp.title', { rank: t(`ranks.${rankId}`) });
+  useAnnouncement(title);
   return (
-    <Overlay label={title} onClose={onClose}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+    >
       <ScrollView bounces={false} contentContainerStyle={styles.container}>
         <View style={styles.dialog}>
           <BadgeBurst rankId={rankId} />
@@ -51,11 +59,12 @@ export function RankUpDialog({
           <Button label={t('common.continue')} onPress={onClose} />
         </View>
       </ScrollView>
-    </Overlay>
+    </View>
   );
 }
 
 const useStyles = createStyles(colors => ({
+  backdrop: { backgroundColor: colors.backdrop },
   container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
   dialog: { ...getBrandGradient(colors, 160), gap: 6, padding: 20, borderRadius: radii.sheet },
   ranks: {

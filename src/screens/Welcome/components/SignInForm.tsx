@@ -4,7 +4,7 @@ import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import MailIcon from 'lucide-react-native/icons/mail';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
 import { SecondaryText } from '../../../components/atoms/SecondaryText';
@@ -28,6 +28,7 @@ export function SignInForm(): ReactElement {
   const isEmailInvalid = hasErrorCode(emailSignIn.error, 'validation_error');
 
   const sendEmail = (): void => {
+    Keyboard.dismiss();
     passkeySignIn.reset();
     if (!emailSignIn.isPending) {
       emailSignIn.mutate(email.trim());
