@@ -18,6 +18,23 @@ const previewCommands = [
   `python3 -m http.server ${PREVIEW_PORT} -b 127.0.0.1 -d "${previewDirectory}" 2>/dev/null`,
 ];
 
+// The switch replaces Playwright's own list, so this repeats the entries that matter here.
+const DISABLED_CHROMIUM_FEATURES = [
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+  // These use the network in the background.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These start another renderer process for each test.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
+
 export default defineConfig({
   outputDir: getOutputDirectory('e2e-results'),
   // The server's clock and accounts are global.
@@ -35,7 +52,13 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-background-networking',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
+      ],
+    },
   },
   webServer: [
     {

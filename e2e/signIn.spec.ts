@@ -89,9 +89,7 @@ test.describe('with a passkey', () => {
     await server.seedAccount({ totalXp: 250 });
     await app.signIn();
     await app.openTab('Profile');
-    await app.tapRow('Passkeys');
-    await app.tapButton('Add a passkey');
-    await expect(app.getByText('Not used yet')).toBeVisible();
+    await app.addPasskey();
   });
 
   test('the passkey signs in to its account', async ({ app }) => {

@@ -91,6 +91,13 @@ export class App {
     await expect(this.getByRole('heading', this.t('inbox.title'))).toBeHidden();
   }
 
+  /** Starts on Profile, and needs a virtual authenticator. */
+  async addPasskey(): Promise<void> {
+    await this.tapRow(this.t('passkeys.title'));
+    await this.tapButton(this.t('passkeys.add'));
+    await expect(this.getByText(this.t('passkeys.neverUsed'))).toBeVisible();
+  }
+
   /** Starts on Profile. */
   async signOut(): Promise<void> {
     await this.tapRow(this.t('signOut.action'));

@@ -87,6 +87,12 @@ export class ExamRunner {
     await expect(counter).not.toHaveText(previousText);
   }
 
+  /** Leaves an untimed attempt for Home. */
+  async pauseAttempt(): Promise<void> {
+    await this.app.tapButton(this.app.t('runner.close'));
+    await this.app.tapButton(this.app.t('runner.pauseAndLeave'));
+  }
+
   /** Submits from the question grid. With unanswered questions, this opens the confirmation. */
   async submitAttempt(): Promise<void> {
     await this.app.tapButton(this.app.t('runner.allQuestions'));
