@@ -7,6 +7,7 @@ from fastapi.staticfiles import StaticFiles
 
 from cumulo.admin.app import create_admin_app
 from cumulo.api import create_api
+from cumulo.cache_control import NoStoreMiddleware
 from cumulo.database import create_engine, create_session_factory
 from cumulo.error_handlers import register_error_handlers
 from cumulo.integrations import Integrations
@@ -37,5 +38,6 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     app.mount("/admin", create_admin_app(app.state), name="admin")
     app.mount("/static", StaticFiles(packages=[("cumulo", "static")]), name="static")
     app.add_middleware(GZipMiddleware, compresslevel=6)
+    app.add_middleware(NoStoreMiddleware, cacheable_prefix="/static/")
     register_error_handlers(app)
     return app

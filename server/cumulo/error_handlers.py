@@ -11,6 +11,7 @@ from psycopg.errors import ForeignKeyViolation
 from sqlalchemy.exc import IntegrityError
 from starlette.exceptions import HTTPException
 
+from cumulo.cache_control import NO_STORE_HEADERS
 from cumulo.database import CONNECTION_ERRORS
 from cumulo.errors import (
     AccountDeletedError,
@@ -67,7 +68,9 @@ async def handle_integrity_error(request: Request, error: IntegrityError) -> JSO
 
 
 async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-    return build_error_response(500, "internal_error", "The server failed to handle the request.")
+    message = "The server failed to handle the request."
+    # Starlette runs this handler outside all middleware.
+    return build_error_response(500, "internal_error", message, NO_STORE_HEADERS)
 
 
 def register_error_handlers(app: FastAPI) -> None:

@@ -15,8 +15,7 @@ PAGE_HEADERS = {
     "Content-Security-Policy": (
         "default-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
     ),
-    # Pages and their URLs can hold tokens.
-    "Cache-Control": "no-store",
+    # A page's URL can hold a token.
     "Referrer-Policy": "strict-origin",
     "X-Content-Type-Options": "nosniff",
 }
