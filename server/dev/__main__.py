@@ -7,6 +7,7 @@ from cumulo.logs import configure_logging
 from cumulo.settings import load_settings
 from dev.app import create_dev_app
 from dev.database_setup import set_up_database
+from dev.server import DevServer
 from dev.settings import DEFAULT_PORT, DevSettings
 
 
@@ -18,7 +19,7 @@ def run_dev_server(port: int = DEFAULT_PORT) -> None:
     if "public_url" not in settings.model_fields_set:
         settings.public_url = HttpUrl(f"http://localhost:{port}")
     configure_logging()
-    uvicorn.run(create_dev_app(settings), host="127.0.0.1", port=port)
+    DevServer(uvicorn.Config(create_dev_app(settings), host="127.0.0.1", port=port)).run()
 
 
 if __name__ == "__main__":
