@@ -36,6 +36,24 @@ describe('launch', () => {
   });
 });
 
+describe('a rendering error', () => {
+  it('shows an error screen whose Retry restores the app', async () => {
+    const { device } = createScenario({ isSignedIn: false });
+    const consoleError = jest.mocked(console.error).mockImplementation(() => {});
+    const isSupported = jest.spyOn(device.passkeys, 'isSupported').mockImplementation(() => {
+      throw new Error('isSupported failed');
+    });
+    await renderApp(device);
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    isSupported.mockRestore();
+    consoleError.mockClear();
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('E-mail me a sign-in link')).toBeOnTheScreen();
+  });
+});
+
 describe('a refused token', () => {
   async function expireDuringAttempt() {
     const scenario = await renderScenario();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DAY_MS, getTimestamp, SECOND_MS } from '../../../test/clock';
 import { buildAnswers, buildQuestion } from '../../../test/factories';
@@ -60,6 +60,16 @@ describe('Home', () => {
     await skipTime(4.5 * DAY_MS);
 
     expect(screen.getByText('0 XP this week')).toBeOnTheScreen();
+    expect(screen.getByText('300 XP')).toBeOnTheScreen();
+  });
+
+  it('synchronizes on pull to refresh', async () => {
+    const { user } = await renderScenario();
+    user.addXp(300);
+    const [refreshControl] = screen.container.queryAll(({ type }) => type === 'RCTRefreshControl');
+
+    await flushUpdates(() => fireEvent(refreshControl, 'refresh'));
+
     expect(screen.getByText('300 XP')).toBeOnTheScreen();
   });
 

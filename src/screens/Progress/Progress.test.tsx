@@ -26,6 +26,14 @@ describe('Progress', () => {
     expect(screen.getByText('Your trend starts here')).toBeOnTheScreen();
   });
 
+  it('starts a quick practice from the empty state', async () => {
+    await renderProgress([]);
+
+    await pressButton('Quick practice (10)');
+
+    expect(screen.getByText('Question 1 of 10')).toBeOnTheScreen();
+  });
+
   it('shows rank, total XP and streak', async () => {
     await renderProgress([SEVEN_OF_TEN, { ...SEVEN_OF_TEN, submittedAt: getTimestamp(-DAY_MS) }]);
 
