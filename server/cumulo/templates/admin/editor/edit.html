@@ -26,7 +26,7 @@
 {% if question.retired %}
 <div class="banner warning" role="status">
   {{ render_icon("retire") }}
-  <p><strong>This question is retired.</strong> It's never drawn, and past attempts still show it.</p>
+  <p><strong>This question is retired.</strong> Phones stop drawing it at their next sync. Past attempts still show it.</p>
 </div>
 {% endif %}
 {% endblock %}
