@@ -17,4 +17,6 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   // With a cold cache, the first render transforms React Native's lazily loaded modules.
   testTimeout: 180_000,
+  // Each screen test file loads the whole app. Without a limit, a worker's heap can exceed 1 GB.
+  workerIdleMemoryLimit: '400MB',
 };
