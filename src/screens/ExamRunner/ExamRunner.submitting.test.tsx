@@ -11,7 +11,13 @@ import {
   skipTime,
 } from '../../../test/renderApp';
 import type { ScenarioOptions } from '../../../test/scenario';
-import { openTab, pressButton, selectAnswers, startSimulation } from '../../../test/userActions';
+import {
+  openTab,
+  pressButton,
+  selectAnswers,
+  startQuickPractice,
+  startSimulation,
+} from '../../../test/userActions';
 
 const EXPIRY_MESSAGE = /^Time ran out/;
 
@@ -155,6 +161,17 @@ describe('the timer', () => {
     await skipTime(15 * MINUTE_MS);
 
     expect(screen.getByText(EXPIRY_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it("closes Home's prompt to resume when it runs out", async () => {
+    await answerFirstQuestion();
+    await pressButton('Leave attempt');
+    await pressButton('Leave for now');
+    await startQuickPractice();
+
+    await skipTime(15 * MINUTE_MS);
+
+    expect(screen.queryByText('Resume', { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
 
   it.each([true, false])(
