@@ -48,6 +48,12 @@ export class BankSync {
     }
   }
 
+  syncInBackground(): void {
+    this.syncBank().catch(() => {
+      // The bank in memory stays in use until the next synchronization.
+    });
+  }
+
   setDownloadEnabled(isDownloadEnabled: boolean): Promise<void> {
     this.store.commitChanges({ isDownloadEnabled });
     return isDownloadEnabled ? this.syncBank() : this.updateDownload();
