@@ -76,11 +76,12 @@ test('Retry continues a sign-in after the server was unreachable', async ({ app 
 test('a session that was idle for 31 days returns to Welcome', async ({ app, server, clock }) => {
   await server.seedAccount();
   await app.signIn();
+  await app.terminateApp();
 
   await clock.advanceTime({ days: 31 });
-  await app.restartApp();
+  await app.launchApp();
 
-  await expect(app.getByRole('textbox', 'Your e-mail address')).toBeVisible();
+  await expect(app.getAlert('Your session has ended.')).toBeVisible();
 });
 
 test.describe('with a passkey', () => {

@@ -41,6 +41,17 @@ function seedRandomNumbers(): void {
   };
 }
 
+/** Runs in the page. Scrolls further when the tab bar still covers an element. */
+function revealElements(elements: Element[]): void {
+  for (const element of elements) {
+    element.scrollIntoView({ block: 'nearest' });
+    const { x, y, width, height } = element.getBoundingClientRect();
+    if (!element.contains(document.elementFromPoint(x + width / 2, y + height / 2))) {
+      element.scrollIntoView({ block: 'center' });
+    }
+  }
+}
+
 export const test = base.extend<{ showScene(name: string): Promise<void> }>({
   showScene: ({ app, page, server, clock, t, pageErrors }, provide) =>
     provide(async name => {
@@ -49,6 +60,6 @@ export const test = base.extend<{ showScene(name: string): Promise<void> }>({
       const subject = await scenes[name]({ app, server, clock, t, pageErrors, setup });
       await expect(subject).toBeVisible();
       await page.evaluate(() => document.fonts.ready);
-      await subject.evaluateAll(([element]) => element?.scrollIntoView({ block: 'nearest' }));
+      await subject.evaluateAll(revealElements);
     }),
 });

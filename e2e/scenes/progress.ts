@@ -1,4 +1,5 @@
 import type { AccountSeed } from '../support/DevServer';
+import type { Verdict } from '../support/answers';
 import { createScrolledScene, type Scene, type Scenes } from './scene';
 import { FREE_LEARNER, LONGEST_VALUES, PREMIUM_LEARNER } from './seeds';
 
@@ -7,6 +8,19 @@ function createProgressScene(seed?: AccountSeed): Scene {
     await setup.openHome(seed);
     await app.openTab('Progress');
     return app.getByText(t('readiness.title'));
+  };
+}
+
+function createReadinessScene(verdict: Verdict, level: 'ready' | 'keepPracticing'): Scene {
+  return async ({ app, setup, t }) => {
+    await setup.openHomeAfterAttempt({
+      isPremium: true,
+      verdict,
+      // The bank is ordered by domain, and readiness needs answers in each.
+      selectQuestions: bank => bank.filter((_, index) => index % Math.ceil(bank.length / 65) === 0),
+    });
+    await app.openTab('Progress');
+    return app.getByRole('heading', t(`readiness.levels.${level}`));
   };
 }
 
@@ -22,16 +36,8 @@ export const progressScenes: Scenes = {
   'progress-many-attempts': createProgressScene(FREE_LEARNER),
   'progress-many-attempts-end': createScrolledScene(createProgressScene(PREMIUM_LEARNER)),
   'progress-longest': createProgressScene({ ...PREMIUM_LEARNER, ...LONGEST_VALUES }),
-  'progress-ready': async ({ app, setup, t }) => {
-    await setup.openHomeAfterAttempt({
-      isPremium: true,
-      verdict: 'correct',
-      // The bank is ordered by domain, and readiness needs answers in each.
-      selectQuestions: bank => bank.filter((_, index) => index % Math.ceil(bank.length / 65) === 0),
-    });
-    await app.openTab('Progress');
-    return app.getByRole('heading', t('readiness.levels.ready'));
-  },
+  'progress-ready': createReadinessScene('correct', 'ready'),
+  'progress-keep-practicing': createReadinessScene('wrong', 'keepPracticing'),
   'progress-offline': async ({ app, setup, t }) => {
     await setup.openHome(FREE_LEARNER);
     await app.openTab('Progress');

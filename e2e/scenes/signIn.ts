@@ -1,3 +1,4 @@
+import { failStorageReads } from '../support/deviceStorage';
 import { attachVirtualAuthenticator } from '../support/virtualAuthenticator';
 import { createScrolledScene, type Scene, type Scenes } from './scene';
 import { LONGEST_VALUES } from './seeds';
@@ -132,13 +133,10 @@ export const signInScenes: Scenes = {
     await app.signIn();
     return app.getByRole('button', t('common.retry'));
   },
-  'app-storage-failed': async ({ app, t }) => {
-    await app.page.addInitScript(() => {
-      Storage.prototype.getItem = () => {
-        throw new Error('Storage is unavailable');
-      };
-    });
-    await app.launchApp();
+  'app-storage-failed': async ({ app, setup, t }) => {
+    await setup.openHome();
+    await failStorageReads(app.page);
+    await app.restartApp();
     return app.getByText(t('states.storageMessage'));
   },
   'app-crashed': async ({ app, pageErrors, setup, t }) => {
