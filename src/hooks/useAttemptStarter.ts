@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../context/AccountContext';
 import { useToast } from '../context/ToastContext';
+import type { ActiveAttempt } from '../domain/activeAttempt';
 import { QUICK_PRACTICE_LENGTH } from '../domain/draw';
 import { getErrorKey } from '../i18n/errorKeys';
 import { useRootNavigation } from '../navigation/routes';
@@ -29,12 +30,21 @@ export function useAttemptStarter(): AttemptStarter {
   const showToast = useToast();
   const [blockedRequest, setBlockedRequest] = useState<AttemptRequest | null>(null);
 
+  const openRunner = ({ mode, answers }: ActiveAttempt): void => {
+    navigation.navigate('ExamRunner');
+    if (mode === 'quick' && answers.length < QUICK_PRACTICE_LENGTH) {
+      showToast(t('setup.smallPool', { count: answers.length }));
+    }
+  };
+
   const start = useMutation({
     mutationFn: (request: AttemptRequest) => exam.startAttempt(request),
-    onSuccess: ({ mode, answers }) => {
-      navigation.navigate('ExamRunner');
-      if (mode === 'quick' && answers.length < QUICK_PRACTICE_LENGTH) {
-        showToast(t('setup.smallPool', { count: answers.length }));
+    onSuccess: attempt => {
+      if (navigation.isFocused()) {
+        openRunner(attempt);
+      } else if (store.state.activeAttempt === attempt) {
+        // The user left while the questions were loading.
+        exam.discardAttempt();
       }
     },
     onError: error => showToast(t(getStartErrorKey(error))),

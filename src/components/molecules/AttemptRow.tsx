@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDependencies } from '../../context/DependenciesContext';
-import { getCreditedXp } from '../../domain/scoring';
 import { formatPastDay } from '../../i18n/formatTime';
 import { useRootNavigation } from '../../navigation/routes';
+import { isXpCredited } from '../../services/account/selectors';
 import type { StoredAttempt } from '../../services/storage/accountRecords';
 import { useColors } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/dimensions';
@@ -40,7 +40,7 @@ export function AttemptRow({ attempt }: { attempt: StoredAttempt }): ReactElemen
       }
       trailing={
         <AppText variant="label" weight="semiBold" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {t('format.xpGain', { xp: getCreditedXp(attempt) })}
+          {t('format.xpGain', { xp: isXpCredited(attempt) ? attempt.xpEarned : 0 })}
         </AppText>
       }
       onPress={() => navigation.navigate('Results', { attemptId: attempt.id })}

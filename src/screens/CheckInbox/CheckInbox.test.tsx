@@ -10,7 +10,7 @@ import {
   renderScenario,
   skipTime,
 } from '../../../test/renderApp';
-import { enterText, pressButton, requestSignInEmail } from '../../../test/userActions';
+import { enterText, pressButton, requestSignInEmail, signOut } from '../../../test/userActions';
 
 async function renderInbox() {
   const scenario = await renderScenario({ isSignedIn: false });
@@ -111,5 +111,16 @@ describe.each([`${SERVER_URL}/auth/link`, 'cumulo://auth/link'])('the sign-in li
     await flushUpdates(() => device.links.emit(url));
 
     expect(screen.getByText(/^That link has expired or is for another phone/)).toBeOnTheScreen();
+  });
+
+  it('has no effect at sign-out when it launched a signed-in app', async () => {
+    const { device } = await renderScenario();
+    await killApp(device);
+    device.links.initialUrl = url;
+    await renderApp(device);
+
+    await signOut();
+
+    expect(screen.queryByText(/^That link has expired/)).not.toBeOnTheScreen();
   });
 });

@@ -43,4 +43,14 @@ describe('History', () => {
 
     expect(screen.getByText(`Passed · Today · ${expected}`)).toBeOnTheScreen();
   });
+
+  it('shows no XP for an attempt that the server refused', async () => {
+    const { server } = await renderScenario({ questions: [buildQuestion()] });
+    server.setMode({ type: 'error', status: 422 }, 'POST /attempts');
+    await finishQuickPractice({ correctCount: 1 });
+
+    await pressButton('See all');
+
+    expect(screen.getByText('+0 XP')).toBeOnTheScreen();
+  });
 });

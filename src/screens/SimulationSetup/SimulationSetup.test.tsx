@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { SECOND_MS } from '../../../test/clock';
 import { buildBank } from '../../../test/factories';
 import type { ServerMode } from '../../../test/fakeServer/FakeServer';
-import { flushUpdates, renderApp, renderScenario } from '../../../test/renderApp';
+import { flushUpdates, renderApp, renderScenario, runTimers } from '../../../test/renderApp';
 import { createScenario, type ScenarioOptions } from '../../../test/scenario';
 import { pressButton, pressControl } from '../../../test/userActions';
 
@@ -95,5 +95,15 @@ describe('Simulation Setup', () => {
     await pressButton('Start');
 
     expect(screen.getByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+  });
+
+  it('starts nothing after Back while the questions load', async () => {
+    await renderSetupWithoutBank({ type: 'delay', delayMs: SECOND_MS });
+    await pressButton('Start');
+    await pressButton('Back');
+
+    await runTimers(5 * SECOND_MS);
+
+    expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
   });
 });

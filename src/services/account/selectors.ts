@@ -42,6 +42,10 @@ export function listQueuedAttempts(attempts: StoredAttempt[]): StoredAttempt[] {
   return attempts.filter(attempt => attempt.syncStatus === 'queued');
 }
 
+export function isXpCredited(attempt: StoredAttempt): boolean {
+  return attempt.rejectionReason === null && attempt.syncStatus !== 'refused';
+}
+
 export function getCurrentDates(clock: Clock): CurrentDates {
   const now = clock.now();
   return { weekStart: getWeekStart(now), today: getCalendarDate(now, clock.getUtcOffsetMinutes()) };

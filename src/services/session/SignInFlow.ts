@@ -30,6 +30,10 @@ export class SignInFlow {
   ) {
     this.api = new SignInApi(dependencies);
     this.storage = new RecordStorage(dependencies.storage, 'signIn');
+    // A link that launched a signed-in app must not take effect at the next sign-out.
+    session.observable.subscribe(({ status }) => {
+      this.isInitialLinkConsumed ||= status === 'signedIn';
+    });
   }
 
   /** The request is stored because the system can end the app while the user reads the e-mail. */

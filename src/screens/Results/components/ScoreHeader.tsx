@@ -11,17 +11,18 @@ import { Chip } from '../../../components/atoms/Chip';
 import { Heading } from '../../../components/atoms/Heading';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { ScoreRing } from '../../../components/molecules/ScoreRing';
-import type { Attempt } from '../../../domain/models';
 import { countCorrectAnswers, getDurationSeconds } from '../../../domain/scoring';
 import { useCertification } from '../../../hooks/useCertification';
 import { useCountUp } from '../../../hooks/useCountUp';
 import { formatDuration } from '../../../i18n/formatTime';
 import { useRootNavigation } from '../../../navigation/routes';
+import { isXpCredited } from '../../../services/account/selectors';
+import type { StoredAttempt } from '../../../services/storage/accountRecords';
 import { layout } from '../../../theme/layout';
 
 const MAX_RING_SIZE = 156;
 
-export function ScoreHeader({ attempt }: { attempt: Attempt }): ReactElement {
+export function ScoreHeader({ attempt }: { attempt: StoredAttempt }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { code, passMarkPct } = useCertification(attempt.certificationId);
@@ -62,7 +63,7 @@ export function ScoreHeader({ attempt }: { attempt: Attempt }): ReactElement {
             {'\n'}
             {t('results.timeUsed', { duration: formatDuration(t, getDurationSeconds(attempt)) })}
           </AppText>
-          <XpChip xp={attempt.xpEarned} isCredited={!attempt.rejectionReason} />
+          <XpChip xp={attempt.xpEarned} isCredited={isXpCredited(attempt)} />
         </View>
       </View>
     </BrandHeader>
