@@ -11,6 +11,9 @@ from cumulo.settings import DatabaseSettings, ProductionSettings, load_settings
 
 # Clients send one message, which holds a session token.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+# A worker answers no health check while it imports the app. On a busy host that takes longer than
+# Uvicorn's default of 5 s, and every replacement worker would be killed in turn.
+WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 app = typer.Typer()
 
@@ -28,6 +31,7 @@ def run_server(
         host=host,
         port=port,
         workers=workers,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
         forwarded_allow_ips=settings.forwarded_allow_ips,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )
