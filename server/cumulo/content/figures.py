@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from statistics import median
 
 from cumulo.content.blueprints import Blueprint
-from cumulo.content.checks import find_near_duplicates
+from cumulo.content.near_duplicates import find_near_duplicates
 from cumulo.content.schemas import QuestionContent
 from cumulo.enums import Difficulty
 
