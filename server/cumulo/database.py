@@ -12,11 +12,6 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 
-UNREACHABLE_DATABASE_MESSAGE = (
-    "Cannot connect to PostgreSQL. Start it, or set DATABASE_URL "
-    "(postgresql://user:password@host/database) in the environment or in the server's .env file."
-)
-
 CONNECTION_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -52,11 +47,7 @@ async def open_standalone_transaction(database_url: str) -> AsyncIterator[AsyncS
         await engine.dispose()
 
 
-def create_alembic_config(database_url: str) -> Config:
+def migrate_database(database_url: str) -> None:
     config = Config(attributes={"database_url": database_url})
     config.set_main_option("script_location", "cumulo:migrations")
-    return config
-
-
-def migrate_database(database_url: str) -> None:
-    command.upgrade(create_alembic_config(database_url), "head")
+    command.upgrade(config, "head")

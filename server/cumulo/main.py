@@ -1,5 +1,7 @@
 """The production entry, which `cumulo serve` runs in each worker."""
 
+import gc
+
 from fastapi import FastAPI
 
 from cumulo.app import create_app
@@ -25,4 +27,7 @@ def create_production_app() -> FastAPI:
         # There is no store adapter, so receipts get 503 and premium is granted from the CLI.
         purchase_verifier=None,
     )
-    return create_app(settings, integrations)
+    app = create_app(settings, integrations)
+    # Otherwise every full collection scans the objects of all imported modules again.
+    gc.freeze()
+    return app

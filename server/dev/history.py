@@ -12,14 +12,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cumulo.attempts.grading import grade_upload
 from cumulo.attempts.schemas import AnswerUpload, AttemptUpload
 from cumulo.attempts.scoring import FULL_LENGTH
-from cumulo.attempts.upload import credit_xp, insert_attempt, load_question_versions
+from cumulo.attempts.upload import credit_xp, insert_attempt
 from cumulo.attempts.validation import MAX_FREE_LENGTH
 from cumulo.entitlements.service import get_entitlement
 from cumulo.enums import AttemptMode, AttemptState
 from cumulo.models import UserRow
 from cumulo.progress.service import recompute_mistakes, recompute_streak
+from cumulo.questions.certifications import get_certification
+from cumulo.questions.deltas import get_question_delta
 from cumulo.questions.schemas import Question
-from cumulo.questions.service import get_certification, get_question_delta
+from cumulo.questions.versions import load_question_versions
 
 FIRST_ACCURACY = 0.5
 LAST_ACCURACY = 0.85

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 
 from cumulo.attempts import scoring
 from cumulo.attempts.schemas import AnswerUpload, Attempt, AttemptAnswer, AttemptUpload
-from cumulo.attempts.validation import QuestionVersions
+from cumulo.questions.versions import QuestionVersions
 
 MAX_CLOCK_SKEW = timedelta(hours=3)
 

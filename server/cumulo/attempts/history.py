@@ -1,35 +1,32 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from cumulo.attempts.schemas import Attempt, AttemptPage, AttemptQuestions
 from cumulo.errors import NotFoundError
 from cumulo.explanations import service as explanations
-from cumulo.models import AnswerRow, AttemptRow, QuestionRow
+from cumulo.models import AnswerRow, AttemptRow, QuestionRow, UserRow
 from cumulo.questions.schemas import Question
 
 PAGE_SIZE = 50
 
-
-def select_attempts(user_id: UUID) -> Select[AttemptRow]:
-    return (
-        select(AttemptRow)
-        .where(AttemptRow.user_id == user_id)
-        .options(selectinload(AttemptRow.answers))
-    )
+SELECT_ATTEMPTS = select(AttemptRow).options(selectinload(AttemptRow.answers))
+SELECT_ATTEMPT = SELECT_ATTEMPTS.filter_by(user_id=bindparam("user_id"), id=bindparam("attempt_id"))
 
 
 async def find_attempt(db: AsyncSession, user_id: UUID, attempt_id: UUID) -> Attempt | None:
-    row = await db.scalar(select_attempts(user_id).where(AttemptRow.id == attempt_id))
+    row = await db.scalar(SELECT_ATTEMPT, {"user_id": user_id, "attempt_id": attempt_id})
     return Attempt.model_validate(row) if row else None
 
 
-async def get_attempt_page(db: AsyncSession, user_id: UUID, cursor: int) -> AttemptPage:
+async def get_attempt_page(db: AsyncSession, user: UserRow, cursor: int) -> AttemptPage:
+    # After a restore from a backup, a device's cursor can be ahead and would skip new attempts.
+    if cursor > user.attempt_count:
+        cursor = 0
     result = await db.scalars(
-        select_attempts(user_id)
-        .where(AttemptRow.sequence_number > cursor)
+        SELECT_ATTEMPTS.where(AttemptRow.user_id == user.id, AttemptRow.sequence_number > cursor)
         .order_by(AttemptRow.sequence_number)
         .limit(PAGE_SIZE + 1)
     )

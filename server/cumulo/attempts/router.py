@@ -44,7 +44,7 @@ async def list_attempts(
         int, Query(ge=0, le=MAX_INT32, description="The `cursor` of the previous page.")
     ] = 0,
 ) -> AttemptPage:
-    return await history.get_attempt_page(db, user.id, since)
+    return await history.get_attempt_page(db, user, since)
 
 
 @router.get("/{id}/questions", responses=errors.document_errors(errors.NotFoundError))

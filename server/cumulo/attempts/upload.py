@@ -1,20 +1,20 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cumulo.attempts import history
 from cumulo.attempts.grading import grade_upload
 from cumulo.attempts.schemas import Attempt, AttemptUpload, AttemptUploadResult
-from cumulo.attempts.validation import QuestionVersions, validate_upload
-from cumulo.bulk_statements import insert_rows, match_any
+from cumulo.attempts.validation import validate_upload
+from cumulo.bulk_statements import insert_rows
 from cumulo.entitlements import service as entitlements
-from cumulo.models import AnswerRow, AttemptRow, QuestionVersionRow, UserRow
+from cumulo.models import AnswerRow, AttemptRow, UserRow
 from cumulo.profiles import service as profiles
 from cumulo.progress import service as progress
 from cumulo.progress.streaks import get_active_date
-from cumulo.questions import service as questions
+from cumulo.questions.certifications import get_certification
+from cumulo.questions.versions import load_question_versions
 from cumulo.ranking import service as ranking
 from cumulo.ranking.weeks import get_week_start
 
@@ -26,7 +26,7 @@ async def upload_attempt(
     user = await profiles.lock_user(db, user_id)
     attempt = await history.find_attempt(db, user_id, upload.id)
     if attempt is None:
-        certification = await questions.get_certification(db, upload.certification_id)
+        certification = await get_certification(db, upload.certification_id)
         entitlement = await entitlements.get_entitlement(db, user_id, now)
         question_ids = [answer.question_id for answer in upload.answers]
         versions = await load_question_versions(db, question_ids)
@@ -37,13 +37,6 @@ async def upload_attempt(
         await progress.recompute_mistakes(db, user_id, question_ids)
         await progress.recompute_streak(db, user)
     return AttemptUploadResult(attempt=attempt, progress=await progress.get_progress(db, user, now))
-
-
-async def load_question_versions(db: AsyncSession, question_ids: list[str]) -> QuestionVersions:
-    rows = await db.scalars(
-        select(QuestionVersionRow).where(match_any(QuestionVersionRow.question_id, question_ids))
-    )
-    return {(row.question_id, row.version): row for row in rows}
 
 
 async def insert_attempt(db: AsyncSession, user: UserRow, attempt: Attempt) -> None:

@@ -1,6 +1,5 @@
 """Checks of an upload against the question bank and the account's entitlement."""
 
-from collections.abc import Mapping
 from datetime import datetime
 
 from cumulo.attempts.schemas import AnswerUpload, AttemptUpload
@@ -11,11 +10,9 @@ from cumulo.errors import (
     PremiumRequiredError,
     UnknownQuestionError,
 )
-from cumulo.models import QuestionVersionRow
+from cumulo.questions.versions import QuestionVersion, QuestionVersions
 
 MAX_FREE_LENGTH = 20
-
-QuestionVersions = Mapping[tuple[str, int], QuestionVersionRow]
 
 
 def validate_upload(
@@ -28,28 +25,28 @@ def validate_upload(
     seen_ids: set[str] = set()
     for index, answer in enumerate(upload.answers):
         path = f"answers.{index}"
-        subject = f"{path}.questionId: {answer.question_id}"
+        error_prefix = f"{path}.questionId: {answer.question_id}"
         if answer.question_id in seen_ids:
-            raise DuplicateQuestionError(f"{subject} is repeated")
+            raise DuplicateQuestionError(f"{error_prefix} is repeated")
         seen_ids.add(answer.question_id)
 
         version = versions.get((answer.question_id, answer.question_version))
         if version is None:
             raise UnknownQuestionError(
-                f"{subject} with questionVersion {answer.question_version} does not exist"
+                f"{error_prefix} with questionVersion {answer.question_version} does not exist"
             )
         if version.certification_id != upload.certification_id:
-            raise CertificationMismatchError(f"{subject} is not in {upload.certification_id}")
-        if not is_accessible(version, premium_until):
-            raise PremiumRequiredError(f"{subject} requires premium")
+            raise CertificationMismatchError(f"{error_prefix} is not in {upload.certification_id}")
+        if not is_accessible_version(version, premium_until):
+            raise PremiumRequiredError(f"{error_prefix} requires premium")
         validate_option_keys(path, answer, version)
 
 
-def is_accessible(version: QuestionVersionRow, premium_until: datetime | None) -> bool:
+def is_accessible_version(version: QuestionVersion, premium_until: datetime | None) -> bool:
     return version.is_free or (premium_until is not None and version.published_at <= premium_until)
 
 
-def validate_option_keys(path: str, answer: AnswerUpload, version: QuestionVersionRow) -> None:
+def validate_option_keys(path: str, answer: AnswerUpload, version: QuestionVersion) -> None:
     option_keys = set(version.option_keys)
     if set(answer.option_order) != option_keys:
         raise InvalidOptionError(

@@ -1,4 +1,4 @@
-"""Proof that a person reads an e-mail address, by a code or a link sent to it."""
+"""Verification of an e-mail address, by a code or a link sent to it."""
 
 import logging
 from datetime import timedelta
@@ -70,14 +70,17 @@ async def send_code(
 
 
 async def verify_code(
-    db: AsyncSession, integrations: Integrations, proof: EmailVerifyRequest, purpose: CodePurpose
+    db: AsyncSession,
+    integrations: Integrations,
+    verification: EmailVerifyRequest,
+    purpose: CodePurpose,
 ) -> SignInRequestRow:
-    """Consume and return the request that `proof` answers."""
+    """Consume and return the request of `verification.request_token`, if the secret matches."""
     now = integrations.clock.now()
     request = await db.scalar(
         select(SignInRequestRow)
         .where(
-            SignInRequestRow.request_token_hash == hash_secret(proof.request_token),
+            SignInRequestRow.request_token_hash == hash_secret(verification.request_token),
             SignInRequestRow.purpose == purpose,
             SignInRequestRow.expires_at > now,
             SignInRequestRow.failure_count < MAX_FAILURE_COUNT,
@@ -90,11 +93,15 @@ async def verify_code(
     # A link token cannot be guessed, so it is exempt from the address's limit. Someone who uses
     # up that limit therefore cannot lock the owner out.
     wrong_code_limit = integrations.rate_limits.wrong_codes
-    if proof.code is None:
-        is_valid = compare_digest(request.link_token_hash, hash_secret(proof.link_token or ""))
+    if verification.code is None:
+        is_valid = compare_digest(
+            request.link_token_hash, hash_secret(verification.link_token or "")
+        )
     else:
         await consume_rate_limit(db, wrong_code_limit, request.email, now)
-        is_valid = compare_digest(request.code_hash, hash_code(proof.request_token, proof.code))
+        is_valid = compare_digest(
+            request.code_hash, hash_code(verification.request_token, verification.code)
+        )
         if is_valid:
             await refund_rate_limit(db, wrong_code_limit, request.email)
 
@@ -102,7 +109,7 @@ async def verify_code(
         request.failure_count += 1
         # The error below would otherwise roll both counts back.
         await db.commit()
-        field = "linkToken" if proof.code is None else "code"
+        field = "linkToken" if verification.code is None else "code"
         raise InvalidCodeError(f"{field}: does not match this request")
 
     await db.delete(request)

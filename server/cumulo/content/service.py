@@ -72,7 +72,9 @@ async def save_questions(
         stored = stored_by_id.get(question.id)
         if stored is None:
             result.added_ids.append(question.id)
-            rows.append(build_row(question, 1, revision, digest if is_shipped else None, now))
+            rows.append(
+                build_question_row(question, 1, revision, digest if is_shipped else None, now)
+            )
             continue
         stored_digest = extract_content(stored).calculate_digest()
         shipped_digest = digest if is_shipped else stored.shipped_digest
@@ -83,7 +85,9 @@ async def save_questions(
             result.skipped_ids.append(question.id)
         else:
             result.changed_ids.append(question.id)
-            rows.append(build_row(question, stored.version + 1, revision, shipped_digest, now))
+            rows.append(
+                build_question_row(question, stored.version + 1, revision, shipped_digest, now)
+            )
 
     if rows:
         counter.revision = revision
@@ -92,7 +96,7 @@ async def save_questions(
     return result
 
 
-def build_row(
+def build_question_row(
     question: QuestionContent,
     version: int,
     revision: int,

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,14 +13,16 @@ from cumulo.integrations.purchases import VerifiedPurchase
 from cumulo.models import EntitlementRow
 from cumulo.rate_limits import consume_rate_limit
 
+SELECT_LATEST_ENTITLEMENT = (
+    select(EntitlementRow)
+    .where(EntitlementRow.user_id == bindparam("user_id"))
+    .order_by(EntitlementRow.expires_at.desc())
+    .limit(1)
+)
+
 
 async def get_entitlement(db: AsyncSession, user_id: UUID, now: datetime) -> Entitlement:
-    row = await db.scalar(
-        select(EntitlementRow)
-        .where(EntitlementRow.user_id == user_id)
-        .order_by(EntitlementRow.expires_at.desc())
-        .limit(1)
-    )
+    row = await db.scalar(SELECT_LATEST_ENTITLEMENT, {"user_id": user_id})
     if row is None:
         return Entitlement(is_premium=False, product_id=None, expires_at=None, source=None)
     return Entitlement(

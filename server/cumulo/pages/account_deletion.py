@@ -76,9 +76,9 @@ async def confirm_deletion(
 ) -> HTMLResponse:
     """`email` is only shown again. The account to delete is the one that the code was sent to."""
     try:
-        proof = EmailVerifyRequest(request_token=request_token, code=code)
+        verification = EmailVerifyRequest(request_token=request_token, code=code)
         verified_request = await email_codes.verify_code(
-            db, integrations, proof, CodePurpose.ACCOUNT_DELETION
+            db, integrations, verification, CodePurpose.ACCOUNT_DELETION
         )
     except ValidationError:
         return render_form(locale, email, request_token, InvalidCodeError)

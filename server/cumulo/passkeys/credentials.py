@@ -22,7 +22,7 @@ MAX_CREDENTIAL_ID_BYTES = 1023
 
 
 @contextmanager
-def refuse_on_error() -> Iterator[None]:
+def convert_webauthn_errors() -> Iterator[None]:
     # For malformed input py_webauthn also raises built-in errors, such as KeyError and TypeError.
     try:
         yield
@@ -31,7 +31,7 @@ def refuse_on_error() -> Iterator[None]:
 
 
 def get_allowed_origin(settings: Settings, client_data_json: bytes) -> str:
-    with refuse_on_error():
+    with convert_webauthn_errors():
         origin = str(parse_client_data_json(client_data_json).origin)
     if not settings.is_passkey_origin(origin):
         raise InvalidPasskeyError("credential: the origin is not one of this server's apps")
@@ -41,10 +41,10 @@ def get_allowed_origin(settings: Settings, client_data_json: bytes) -> str:
 def verify_registration(
     settings: Settings, credential_json: dict[str, Any], challenge: bytes
 ) -> VerifiedRegistration:
-    with refuse_on_error():
+    with convert_webauthn_errors():
         credential = parse_registration_credential_json(credential_json)
     origin = get_allowed_origin(settings, credential.response.client_data_json)
-    with refuse_on_error():
+    with convert_webauthn_errors():
         registration = webauthn.verify_registration_response(
             credential=credential,
             expected_challenge=challenge,
@@ -58,7 +58,7 @@ def verify_registration(
 
 
 def parse_assertion(credential_json: dict[str, Any]) -> AuthenticationCredential:
-    with refuse_on_error():
+    with convert_webauthn_errors():
         return parse_authentication_credential_json(credential_json)
 
 
@@ -69,7 +69,7 @@ def verify_assertion(
     if assertion.response.user_handle and assertion.response.user_handle != passkey.user_id.bytes:
         raise InvalidPasskeyError("credential: userHandle is not the owner of this passkey")
     origin = get_allowed_origin(settings, assertion.response.client_data_json)
-    with refuse_on_error():
+    with convert_webauthn_errors():
         authentication = webauthn.verify_authentication_response(
             credential=assertion,
             expected_challenge=challenge,

@@ -17,21 +17,21 @@ def generate_display_name() -> str:
 def normalize_display_name(value: str) -> str:
     """Return `value` trimmed and in NFC, or raise ValueError if it is not a valid name."""
     name = unicodedata.normalize("NFC", value).strip()
-    if any(is_control(character) for character in name):
+    if any(is_control_character(character) for character in name):
         raise ValueError("must not contain control characters")
-    if not any(is_visible(character) for character in name):
+    if not any(is_visible_character(character) for character in name):
         raise ValueError("must not be blank")
     if not MIN_LENGTH <= len(name) <= MAX_LENGTH:
         raise ValueError(f"must have {MIN_LENGTH} to {MAX_LENGTH} characters")
     return name
 
 
-def is_control(character: str) -> bool:
+def is_control_character(character: str) -> bool:
     return (
         unicodedata.category(character) in CONTROL_CATEGORIES
         or unicodedata.bidirectional(character) in BIDI_CONTROL_CLASSES
     )
 
 
-def is_visible(character: str) -> bool:
+def is_visible_character(character: str) -> bool:
     return unicodedata.category(character).startswith(VISIBLE_CATEGORY_PREFIXES)

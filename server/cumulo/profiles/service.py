@@ -11,7 +11,7 @@ from cumulo.errors import AccountDeletedError
 from cumulo.models import SignInRequestRow, UserRow
 from cumulo.profiles.display_names import generate_display_name
 from cumulo.profiles.schemas import ProfileUpdate
-from cumulo.questions import service as questions
+from cumulo.questions.certifications import get_certification
 
 
 async def find_user_by_email(db: AsyncSession, email: str) -> UserRow | None:
@@ -43,7 +43,7 @@ async def lock_user(db: AsyncSession, user_id: UUID) -> UserRow:
 
 async def update_profile(db: AsyncSession, user_id: UUID, changes: ProfileUpdate) -> UserRow:
     if changes.certification_id is not MISSING:
-        await questions.get_certification(db, changes.certification_id)
+        await get_certification(db, changes.certification_id)
     user = await lock_user(db, user_id)
     for field, value in changes.model_dump().items():
         setattr(user, field, value)

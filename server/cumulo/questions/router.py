@@ -6,7 +6,7 @@ from cumulo.auth.dependencies import SESSION_ERRORS, CurrentUser
 from cumulo.dependencies import AppIntegrations, Database, Now
 from cumulo.entitlements import service as entitlements
 from cumulo.errors import NotFoundError, RateLimitedError, document_errors
-from cumulo.questions import service
+from cumulo.questions import certifications, deltas, reports
 from cumulo.questions.schemas import Certification, QuestionDelta, QuestionReportCreate
 from cumulo.rate_limits import consume_rate_limit
 from cumulo.schemas import ContentId
@@ -16,7 +16,7 @@ router = APIRouter(tags=["questions"], responses=SESSION_ERRORS)
 
 @router.get("/certifications")
 async def list_certifications(_: CurrentUser, db: Database) -> list[Certification]:
-    return await service.list_certifications(db)
+    return await certifications.list_certifications(db)
 
 
 @router.get("/questions", responses=document_errors(NotFoundError))
@@ -30,7 +30,7 @@ async def get_questions(
     ] = None,
 ) -> QuestionDelta:
     entitlement = await entitlements.get_entitlement(db, user.id, now)
-    return await service.get_question_delta(db, cert, since, is_premium=entitlement.is_premium)
+    return await deltas.get_question_delta(db, cert, since, is_premium=entitlement.is_premium)
 
 
 @router.post(
@@ -47,4 +47,4 @@ async def report_question(
     now: Now,
 ) -> None:
     await consume_rate_limit(db, integrations.rate_limits.question_reports, user.id, now)
-    await service.create_report(db, user.id, id, body, now)
+    await reports.create_report(db, user.id, id, body, now)

@@ -3,7 +3,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import bindparam, func, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,22 +14,28 @@ from cumulo.ranking.weeks import get_reset_time, get_week_start
 
 ENTRY_COUNT = 50
 
+SELECT_SCORE = select(WeeklyScoreRow).filter_by(
+    user_id=bindparam("user_id"), week_start=bindparam("week_start")
+)
+INSERT_SCORE = insert(WeeklyScoreRow)
+ADD_TO_SCORE = INSERT_SCORE.on_conflict_do_update(
+    index_elements=[WeeklyScoreRow.user_id, WeeklyScoreRow.week_start],
+    set_={
+        "xp": WeeklyScoreRow.xp + INSERT_SCORE.excluded.xp,
+        "xp_updated_at": INSERT_SCORE.excluded.xp_updated_at,
+    },
+)
+
 
 async def add_weekly_xp(db: AsyncSession, user_id: UUID, xp: int, now: datetime) -> None:
-    await db.execute(
-        insert(WeeklyScoreRow)
-        .values(user_id=user_id, week_start=get_week_start(now), xp=xp, xp_updated_at=now)
-        .on_conflict_do_update(
-            index_elements=[WeeklyScoreRow.user_id, WeeklyScoreRow.week_start],
-            set_={"xp": WeeklyScoreRow.xp + xp, "xp_updated_at": now},
-        )
-    )
+    score = {"user_id": user_id, "week_start": get_week_start(now), "xp": xp, "xp_updated_at": now}
+    await db.execute(ADD_TO_SCORE, score)
 
 
 async def find_weekly_score(
     db: AsyncSession, user_id: UUID, week_start: date
 ) -> WeeklyScoreRow | None:
-    return await db.get(WeeklyScoreRow, (user_id, week_start))
+    return await db.scalar(SELECT_SCORE, {"user_id": user_id, "week_start": week_start})
 
 
 async def get_ranking(db: AsyncSession, user: UserRow, now: datetime) -> Ranking:

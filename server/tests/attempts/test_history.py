@@ -44,6 +44,12 @@ def test_an_empty_page_keeps_the_cursor(learner):
     assert learner.get_json("/attempts", since=1) == {"attempts": [], "cursor": 1, "hasMore": False}
 
 
+def test_a_cursor_ahead_of_the_database_restarts_the_history(learner):
+    learner.upload_attempt()
+
+    assert learner.get_json("/attempts", since=2) == learner.get_json("/attempts")
+
+
 def test_a_late_upload_of_an_old_attempt_follows_the_cursor(learner):
     learner.upload_attempt()
     cursor = learner.get_json("/attempts")["cursor"]
