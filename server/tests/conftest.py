@@ -1,5 +1,4 @@
 from datetime import timedelta
-from uuid import uuid4
 
 import psycopg
 import pytest
@@ -9,17 +8,15 @@ from sqlalchemy import event
 from cumulo.app import create_app
 from cumulo.auth.sessions import create_session
 from cumulo.content.service import Origin, import_shipped_banks, save_questions
-from cumulo.database import migrate_database
 from cumulo.integrations import Integrations
 from cumulo.models import Base, ContentRevisionRow
 from cumulo.rate_limits import RateLimits
 from cumulo.settings import ProductionSettings, Settings
 from cumulo.tokens import generate_email_code
 from dev.accounts import AccountSeed, seed_account
-from dev.databases import create_database_if_missing, drop_database, replace_database_name
-from dev.settings import DevSettings
+from dev.databases import create_temporary_database
+from dev.production import PUBLIC_URL
 from dev.stand_ins import FakePurchaseVerifier
-from tests.support.authenticator import PUBLIC_URL
 from tests.support.clients import EMAIL, OTHER_EMAIL, SessionClient
 from tests.support.fakes import (
     START_TIME,
@@ -32,16 +29,11 @@ from tests.support.questions import BANK, build_question
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = replace_database_name(DevSettings().database_url, f"cumulo_test_{uuid4().hex}")
     try:
-        create_database_if_missing(url)
+        with create_temporary_database("test") as url:
+            yield url
     except psycopg.OperationalError:
         pytest.exit("Cannot connect to PostgreSQL. Start it, or set DATABASE_URL.", returncode=1)
-    try:
-        migrate_database(url)
-        yield url
-    finally:
-        drop_database(url)
 
 
 @pytest.fixture(autouse=True)

@@ -19,7 +19,7 @@ def run_scheduled_job(app, client, clock):
     return lambda: client.portal.call(job.func, *job.args)
 
 
-def list_filled_tables(connection):
+def list_nonempty_tables(connection):
     return [
         name
         for name in EXPIRING_TABLES
@@ -32,7 +32,7 @@ def test_expired_rows_are_deleted(run_scheduled_job, clock, connection):
 
     run_scheduled_job()
 
-    assert list_filled_tables(connection) == []
+    assert list_nonempty_tables(connection) == []
 
 
 def test_rows_that_have_not_expired_are_kept(run_scheduled_job, clock, connection):
@@ -40,7 +40,7 @@ def test_rows_that_have_not_expired_are_kept(run_scheduled_job, clock, connectio
 
     run_scheduled_job()
 
-    assert list_filled_tables(connection) == EXPIRING_TABLES
+    assert list_nonempty_tables(connection) == EXPIRING_TABLES
 
 
 def test_the_job_is_skipped_while_another_worker_runs_it(run_scheduled_job, clock, connection):
@@ -49,4 +49,4 @@ def test_the_job_is_skipped_while_another_worker_runs_it(run_scheduled_job, cloc
 
     run_scheduled_job()
 
-    assert list_filled_tables(connection) == EXPIRING_TABLES
+    assert list_nonempty_tables(connection) == EXPIRING_TABLES

@@ -1,21 +1,17 @@
 """Runs `cumulo serve` as a process, with real SMTP delivery to a loopback server."""
 
-import os
 import subprocess
-import sys
-from pathlib import Path
 from uuid import uuid4
 
 import httpx2
 import pytest
 from websockets.sync.client import connect
 
-from cumulo.settings import ProductionSettings
+from dev.production import CUMULO_EXECUTABLE, build_environment, find_free_port
 from dev.stand_ins import SIGN_IN_CODE
 from tests.support.clients import EMAIL, SessionClient, get_error, start_sign_in, verify_sign_in
 from tests.support.fakes import extract_code, extract_link_token
-from tests.support.production import PRODUCTION_ENVIRONMENT
-from tests.support.smtp import find_free_port, run_smtp_server
+from tests.support.smtp import run_smtp_server
 
 # The `client` fixture resets the database, which the process shares.
 pytestmark = pytest.mark.usefixtures("client")
@@ -44,16 +40,13 @@ def port():
 @pytest.fixture(scope="module")
 def process(database_url, inbox, port, tmp_path_factory):
     environment = {
-        **os.environ,
-        **{name.upper(): "" for name in ProductionSettings.model_fields},
-        **PRODUCTION_ENVIRONMENT,
-        "DATABASE_URL": database_url,
+        **build_environment(database_url),
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(inbox.port),
         "SMTP_SECURITY": "none",
     }
     with subprocess.Popen(
-        [Path(sys.executable).with_name("cumulo"), "serve", "--port", str(port)],
+        [CUMULO_EXECUTABLE, "serve", "--port", str(port)],
         env=environment,
         cwd=tmp_path_factory.mktemp("production"),
         stdout=subprocess.PIPE,
@@ -115,8 +108,13 @@ def test_a_fake_receipt_grants_nothing(learner):
     assert not learner.get_json("/entitlement")["isPremium"]
 
 
-def test_without_a_model_an_explanation_is_unavailable_and_not_counted(learner):
+def test_without_a_model_an_explanation_is_unavailable(learner):
     assert get_error(learner.request_explanation()) == (503, "ai_unavailable")
+
+
+def test_without_a_model_a_request_is_not_counted(learner):
+    learner.request_explanation()
+
     assert learner.get_json("/ai/usage")["count"] == 0
 
 

@@ -7,14 +7,14 @@ from typer.testing import CliRunner
 from cumulo.cli import app as cli
 from cumulo.main import create_production_app
 from cumulo.settings import ProductionSettings, SettingsError, load_settings
-from tests.support.production import PRODUCTION_ENVIRONMENT
+from dev.production import REQUIRED_SETTINGS
 
 EXAMPLE_PATH = Path(__file__).parents[2] / ".env.example"
 
 
 @pytest.fixture
 def valid_environment(monkeypatch):
-    for name, value in PRODUCTION_ENVIRONMENT.items():
+    for name, value in REQUIRED_SETTINGS.items():
         monkeypatch.setenv(name, value)
 
 
@@ -22,7 +22,7 @@ def test_serve_refuses_to_start_and_names_every_missing_setting():
     result = CliRunner().invoke(cli, ["serve"])
 
     assert result.exit_code == 1
-    assert set(re.findall(r"(\w+): Field required", result.stderr)) == set(PRODUCTION_ENVIRONMENT)
+    assert set(re.findall(r"(\w+): Field required", result.stderr)) == set(REQUIRED_SETTINGS)
 
 
 @pytest.mark.parametrize(

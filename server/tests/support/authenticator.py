@@ -6,7 +6,7 @@ from cryptography.hazmat.primitives import hashes
 from cryptography.hazmat.primitives.asymmetric import ec
 from webauthn.helpers import bytes_to_base64url, encode_cbor
 
-PUBLIC_URL = "https://api.example.com"
+from dev.production import PUBLIC_URL
 
 USER_PRESENT_FLAG = 0x01
 USER_VERIFIED_FLAG = 0x04
