@@ -57,13 +57,16 @@ def test_seeded_history_has_improving_scores(client):
     assert attempts[0]["scorePct"] < attempts[-1]["scorePct"]
 
 
-def test_seeded_history_leaves_a_streak_and_mistakes(client):
+def test_seeded_history_leaves_a_streak(client):
     set_clock(client, START_TIME.isoformat())
 
     progress = seed_account(client, attemptCount=8).get_json("/progress")
 
     assert progress["streakDays"] == 6
-    assert progress["mistakes"] != []
+
+
+def test_seeded_history_leaves_mistakes(client):
+    assert seed_account(client, attemptCount=8).get_json("/progress")["mistakes"] != []
 
 
 def test_seeding_the_demo_data_twice_adds_nothing(run_in_transaction, connection):
@@ -79,12 +82,16 @@ def test_seeding_the_demo_data_twice_adds_nothing(run_in_transaction, connection
     assert connection.execute(query).fetchone() == expected_totals
 
 
-def test_the_sample_explanation_says_so_and_names_the_selection(client):
+def test_the_fake_explanation_says_that_it_is_a_sample(client):
+    response = seed_account(client).request_explanation()
+
+    assert response.json()["explanation"]["text"].startswith("This is a sample explanation")
+
+
+def test_the_fake_explanation_names_the_selection(client):
     response = seed_account(client).request_explanation(selectedKeys=WRONG)
 
-    text = response.json()["explanation"]["text"]
-    assert text.startswith("This is a sample explanation")
-    assert "You chose: Service 1" in text
+    assert "You chose: Service 1" in response.json()["explanation"]["text"]
 
 
 @pytest.mark.parametrize(

@@ -49,11 +49,14 @@ def test_the_link_token_signs_in(request_token, submit_link):
     assert submit_link(request_token).json()["profile"]["email"] == EMAIL
 
 
-def test_a_new_profile_has_a_generated_name_and_no_certification(request_token, submit_code):
+def test_a_new_profile_has_a_generated_name(request_token, submit_code):
     profile = submit_code(request_token).json()["profile"]
 
     assert re.fullmatch(r"Learner \d{4}", profile["displayName"])
-    assert profile["certificationId"] is None
+
+
+def test_a_new_profile_has_no_certification(request_token, submit_code):
+    assert submit_code(request_token).json()["profile"]["certificationId"] is None
 
 
 def test_a_new_profile_takes_the_locale_of_the_request(client, submit_code):

@@ -30,10 +30,13 @@ def test_the_mailed_code_deletes_the_account(client, learner, request_token, mai
     assert get_error(learner.get("/profile")) == (401, "account_deleted")
 
 
-def test_the_mail_names_the_deletion_and_has_no_sign_in_link(request_token, mail_sender):
+def test_the_subject_names_the_deletion(request_token, mail_sender):
+    assert mail_sender.mails[0].subject == "Confirm the deletion of your Cumulo account"
+
+
+def test_the_mail_has_no_sign_in_link(request_token, mail_sender):
     [mail] = mail_sender.mails
 
-    assert mail.subject == "Confirm the deletion of your Cumulo account"
     assert "/auth/link" not in mail.text + mail.html
 
 

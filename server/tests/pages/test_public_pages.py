@@ -22,10 +22,14 @@ def test_a_translation_has_every_english_message(locale):
 
 
 @pytest.mark.parametrize("path", PAGE_PATHS)
-def test_a_page_is_html_with_a_content_security_policy(client, path):
+def test_a_page_is_html(client, path):
+    assert client.get(path).raise_for_status().headers["Content-Type"] == "text/html; charset=utf-8"
+
+
+@pytest.mark.parametrize("path", PAGE_PATHS)
+def test_a_page_has_a_content_security_policy(client, path):
     response = client.get(path).raise_for_status()
 
-    assert response.headers["Content-Type"] == "text/html; charset=utf-8"
     assert "default-src 'self'" in response.headers["Content-Security-Policy"]
 
 

@@ -31,7 +31,7 @@ def test_an_empty_week_still_has_the_users_own_row(add_competitor):
     }
 
 
-def test_entries_are_ordered_by_xp_and_expose_no_id_or_address(learner, add_competitor):
+def test_entries_are_ordered_by_xp(learner, add_competitor):
     add_competitor("second", 100, total_xp=3000)
     add_competitor("first", 200)
 
@@ -39,6 +39,12 @@ def test_entries_are_ordered_by_xp_and_expose_no_id_or_address(learner, add_comp
         {"position": 1, "displayName": "first", "rankId": "bronze", "xp": 200},
         {"position": 2, "displayName": "second", "rankId": "gold", "xp": 100},
     ]
+
+
+def test_an_entry_exposes_no_id_or_address(add_competitor):
+    [entry] = fetch_ranking(add_competitor("coldstart", 100))["entries"]
+
+    assert set(entry) == {"position", "displayName", "rankId", "xp"}
 
 
 def test_ties_are_ordered_by_who_reached_the_xp_first(learner, add_competitor, clock):
@@ -52,11 +58,11 @@ def test_ties_are_ordered_by_who_reached_the_xp_first(learner, add_competitor, c
     assert fetch_names(learner) == names
 
 
-@pytest.mark.parametrize("seconds_apart", [0, 1])
-def test_the_own_row_matches_the_list_in_a_tie(learner, add_competitor, clock, seconds_apart):
+@pytest.mark.parametrize("interval_seconds", [0, 1])
+def test_the_own_row_matches_the_list_in_a_tie(learner, add_competitor, clock, interval_seconds):
     competitors = []
     for number in range(4):
-        clock.advance(seconds=seconds_apart)
+        clock.advance(seconds=interval_seconds)
         competitors.append(add_competitor(f"user{number}", 100))
 
     own_rows = [fetch_ranking(competitor)["currentUser"] for competitor in competitors]
