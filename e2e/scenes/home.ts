@@ -63,6 +63,7 @@ export const homeScenes: Scenes = {
     await clock.advanceTime({ seconds: 200 });
     await app.tapButton(t('runner.close'));
     await app.tapButton(t('runner.leave'));
+    await app.getByRole('timer', t('runner.timeLeft', { time: '26:40' })).waitFor();
     return app.getByRole('button', t('resume.resume'));
   },
   'home-resume-paused': async ({ app, setup, t }) => {
