@@ -16,7 +16,8 @@ class AnswerRow(Base):
             ["user_id", "attempt_id"], ["attempts.user_id", "attempts.id"], ondelete="CASCADE"
         ),
         create_version_foreign_key(),
-        Index(None, "user_id", "question_id"),
+        # Covers the query that recomputes mistakes, which reads every past answer to a question.
+        Index(None, "user_id", "question_id", postgresql_include=["attempt_id", "is_correct"]),
     )
 
     user_id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -13,7 +13,7 @@ from cumulo.progress.streaks import calculate_streak
 from cumulo.ranking import service as ranking
 from cumulo.ranking.weeks import get_week_start
 
-# Every upload runs these statements, and building one costs about half as much as running it.
+# Building a statement costs about half as much as running it, so frequent ones are built once.
 SELECT_OPEN_MISTAKES = (
     select(
         MistakeRow.question_id,

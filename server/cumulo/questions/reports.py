@@ -4,13 +4,8 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cumulo.errors import NotFoundError
-from cumulo.models import (
-    QuestionReportRow,
-    QuestionVersionRow,
-)
-from cumulo.questions.schemas import (
-    QuestionReportCreate,
-)
+from cumulo.models import QuestionReportRow, QuestionVersionRow
+from cumulo.questions.schemas import QuestionReportCreate
 
 
 async def create_report(

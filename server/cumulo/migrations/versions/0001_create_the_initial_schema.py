@@ -317,6 +317,7 @@ def upgrade() -> None:
         op.f("ix_attempt_answers_user_id_question_id"),
         "attempt_answers",
         ["user_id", "question_id"],
+        postgresql_include=["attempt_id", "is_correct"],
     )
     op.create_table(
         "question_reports",
