@@ -38,13 +38,19 @@ export function Notice({
         <AppText variant="label" weight="semiBold" color={foreground} style={styles.message}>
           {message}
         </AppText>
-        {action && <TextButton {...action} color="text" />}
+        {action && (
+          <View style={styles.action}>
+            <TextButton {...action} color="text" />
+          </View>
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: 14, borderRadius: radii.tile },
-  message: { flexGrow: 1, flexBasis: 150, paddingVertical: 10 },
+  notice: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: radii.tile },
+  message: { flexGrow: 1, flexBasis: 200 },
+  // The touch target extends into the notice's padding.
+  action: { marginVertical: -10 },
 });

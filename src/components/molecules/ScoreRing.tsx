@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Circle, G, Path, Svg } from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 
 import { useCountUp } from '../../hooks/useCountUp';
 import { useColors } from '../../theme/ThemeContext';
@@ -47,10 +47,13 @@ export function ScoreRing({ scorePct, passMarkPct, size, caption }: ScoreRingPro
             transform={`rotate(-90 ${CENTER} ${CENTER})`}
           />
         )}
-        <G strokeLinecap="round" transform={`rotate(${passMarkPct * 3.6} ${CENTER} ${CENTER})`}>
-          <Path d={PASS_MARK_PATH} stroke={colors.brandDark} strokeWidth={7} />
-          <Path d={PASS_MARK_PATH} stroke={colors.onBrand} strokeWidth={3} />
-        </G>
+        <Path
+          d={PASS_MARK_PATH}
+          stroke={shownPct >= passMarkPct ? colors.onAccent : colors.onBrand}
+          strokeWidth={3}
+          strokeLinecap="round"
+          transform={`rotate(${passMarkPct * 3.6} ${CENTER} ${CENTER})`}
+        />
         <ChartText
           x={CENTER}
           y={caption ? 82 : 89}

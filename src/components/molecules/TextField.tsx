@@ -41,7 +41,7 @@ export function TextField({
           aria-label={label}
           placeholder={label}
           placeholderTextColor={colors.textSecondary}
-          maxFontSizeMultiplier={maxFontScales.body}
+          maxFontSizeMultiplier={maxFontScales.heading}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}

@@ -1,3 +1,4 @@
+import InfoIcon from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { Animated } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,7 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTransitionValue } from '../../hooks/useTransitionValue';
 import { createStyles } from '../../theme/createStyles';
 import { radii, sizes, spacing } from '../../theme/dimensions';
+import { layout } from '../../theme/layout';
 import { AppText } from '../atoms/AppText';
+import { Icon } from '../atoms/Icon';
 
 const FADE_DURATION_MS = 180;
 
@@ -14,8 +17,9 @@ export function Toast({ message }: { message: string }): ReactElement {
   const opacity = useTransitionValue(1, FADE_DURATION_MS);
   const bottom = useSafeAreaInsets().bottom + sizes.tabBar + spacing.xxl;
   return (
-    <Animated.View role="alert" style={[styles.toast, { bottom, opacity }]}>
-      <AppText variant="label" weight="semiBold" color="surface" align="center">
+    <Animated.View role="alert" style={[layout.row, styles.toast, { bottom, opacity }]}>
+      <Icon icon={InfoIcon} color="surface" />
+      <AppText variant="label" weight="semiBold" color="surface" style={layout.fill}>
         {message}
       </AppText>
     </Animated.View>

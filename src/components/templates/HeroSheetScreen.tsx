@@ -20,11 +20,18 @@ import { Screen } from './Screen';
 
 const RING_RADII = [110, 180, 250, 320];
 
+interface HeroSheetScreenProps extends PropsWithChildren {
+  sheet: ReactNode;
+  /** Scrolls the sheet into view, for a message that appears in it. */
+  hasMessage?: boolean;
+}
+
 /** A full-height brand gradient, with `sheet` as a panel along its bottom edge. */
 export function HeroSheetScreen({
   children,
   sheet,
-}: PropsWithChildren<{ sheet: ReactNode }>): ReactElement {
+  hasMessage,
+}: HeroSheetScreenProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
@@ -50,6 +57,7 @@ export function HeroSheetScreen({
           bounces={false}
           keyboardShouldPersistTaps="handled"
           onLayout={keepSheetAboveKeyboard}
+          onContentSizeChange={() => hasMessage && scrollView.current?.scrollToEnd()}
           contentContainerStyle={styles.content}
         >
           <View aria-hidden style={styles.rings}>

@@ -418,7 +418,7 @@ export const es: Translations = {
     badge: 'Cumulo Premium',
     headline: 'El examen entero, donde quieras.',
     benefits: {
-      questions: 'Más de 500 preguntas al día',
+      questions: 'Más de 500 preguntas actualizadas',
       simulations: 'Simulacros de 65 preguntas',
       ai: 'Explicaciones con IA ilimitadas',
       offline: 'Estudio sin conexión',

@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import MailIcon from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import { Heading } from '../../components/atoms/Heading';
@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../components/molecules/ScreenHeader';
 import { StateIllustration } from '../../components/molecules/StateIllustration';
 import { Screen } from '../../components/templates/Screen';
 import { ScreenContent } from '../../components/templates/ScreenContent';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import type { SignInStackParams } from '../../navigation/routes';
 import { spacing } from '../../theme/dimensions';
 import { layout } from '../../theme/layout';
@@ -23,7 +24,7 @@ export function CheckInboxScreen({
   const { t } = useTranslation();
   const { request, linkToken } = route.params;
   // Leaves room for the code above the keyboard on a small phone.
-  const hasRoomForIllustration = useWindowDimensions().height >= 760;
+  const hasRoomForIllustration = !useScreenSize().isShort;
   return (
     <Screen>
       <ScreenHeader />
@@ -46,5 +47,5 @@ export function CheckInboxScreen({
 }
 
 const styles = StyleSheet.create({
-  instructions: { gap: spacing.sm, paddingHorizontal: spacing.lg, marginBottom: spacing.md },
+  instructions: { gap: spacing.sm, paddingHorizontal: spacing.xs, marginBottom: spacing.md },
 });

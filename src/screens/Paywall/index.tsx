@@ -43,7 +43,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
     </>
   );
   return (
-    <HeroSheetScreen sheet={sheet}>
+    <HeroSheetScreen sheet={sheet} hasMessage={purchase.messageKey !== null}>
       <View style={[layout.splitRow, styles.toolbar]}>
         <IconButton
           icon={XIcon}

@@ -17,6 +17,7 @@ import { useAttempt } from '../../hooks/useAttempts';
 import { useCertification } from '../../hooks/useCertification';
 import type { RootScreenProps } from '../../navigation/routes';
 import { layout } from '../../theme/layout';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { type AnswerFilter, listAnswerIndexes } from './answerFilters';
 import { AnswerRow } from './components/AnswerRow';
 import { FilterChips } from './components/FilterChips';
@@ -88,8 +89,17 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
             )}
           />
           <ScreenFooter>
-            <Button label={t('common.done')} tone="neutral" onPress={() => navigation.goBack()} />
-            <FooterButton label={t('results.reviewAnswers')} onPress={openReview} />
+            <Button
+              label={t('common.done')}
+              maxFontScale={COMPACT_FONT_SCALE}
+              tone="neutral"
+              onPress={() => navigation.goBack()}
+            />
+            <FooterButton
+              label={t('results.reviewAnswers')}
+              maxFontScale={COMPACT_FONT_SCALE}
+              onPress={openReview}
+            />
           </ScreenFooter>
         </Screen>
       </View>

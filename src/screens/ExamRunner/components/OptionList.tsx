@@ -11,6 +11,7 @@ import type { Question } from '../../../domain/models';
 import { orderOptions } from '../../../domain/questions';
 import { spacing } from '../../../theme/dimensions';
 import { layout } from '../../../theme/layout';
+import { COMPACT_FONT_SCALE } from '../../../theme/typography';
 
 export function OptionList({
   question,
@@ -56,7 +57,13 @@ export function OptionList({
             />
             {key === blockedKey && (
               <View style={styles.hint}>
-                <Chip role="alert" tone="warning" icon={CircleAlertIcon} label={blockedHint} />
+                <Chip
+                  role="alert"
+                  tone="warning"
+                  icon={CircleAlertIcon}
+                  label={blockedHint}
+                  maxFontScale={COMPACT_FONT_SCALE}
+                />
               </View>
             )}
           </View>

@@ -10,9 +10,12 @@ import { Icon } from '../../../components/atoms/Icon';
 import { Touchable } from '../../../components/atoms/Touchable';
 import { type ActiveAttempt, countAnswers, type DraftAnswer } from '../../../domain/activeAttempt';
 import { hasSelection } from '../../../domain/scoring';
+import { useScreenSize } from '../../../hooks/useScreenSize';
 import { createStyles } from '../../../theme/createStyles';
 import { radii } from '../../../theme/dimensions';
 import { layout } from '../../../theme/layout';
+
+const MAX_WIDE_CELL_COUNT = 20;
 
 export function QuestionGrid({
   attempt,
@@ -23,6 +26,8 @@ export function QuestionGrid({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A full exam fits in seven columns, unless that makes the touch targets too small.
+  const isDense = !useScreenSize().isNarrow && attempt.answers.length > MAX_WIDE_CELL_COUNT;
   return (
     <View style={styles.grid}>
       {attempt.answers.map((answer, index) => {
@@ -39,7 +44,7 @@ export function QuestionGrid({
             key={index}
             aria-label={labels.filter(Boolean).join(', ')}
             onPress={() => onSelect(index)}
-            style={[styles.slot, isCurrent && styles.currentSlot]}
+            style={[styles.slot, isDense && styles.denseSlot, isCurrent && styles.currentSlot]}
           >
             <View style={[layout.center, styles.cell, isAnswered && styles.answeredCell]}>
               <AppText variant="label" weight="bold" color={isAnswered ? 'surface' : 'text'}>
@@ -81,17 +86,19 @@ export function QuestionGridFooter({
 
 const useStyles = createStyles(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -5 },
-  // Slightly under a fifth, so that rounding to pixels never wraps the fifth column.
+  // The widths are rounded down, so that rounding to pixels never wraps the last column.
   slot: {
     width: '19.99%',
+    height: 58,
     padding: 2.5,
     borderWidth: 2.5,
     borderRadius: 17,
     borderColor: colors.surface,
   },
+  denseSlot: { width: '14.28%', height: 52, padding: 1 },
   currentSlot: { borderColor: colors.chart },
   cell: {
-    minHeight: 48,
+    flex: 1,
     borderRadius: radii.tile,
     borderWidth: 1,
     borderColor: colors.borderStrong,

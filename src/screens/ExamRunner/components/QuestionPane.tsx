@@ -1,6 +1,7 @@
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
 import { Notice } from '../../../components/molecules/Notice';
@@ -10,9 +11,12 @@ import { AnswerReview } from '../../../components/organisms/AnswerReview';
 import { StorageNotice } from '../../../components/organisms/StorageNotice';
 import { ScreenContent } from '../../../components/templates/ScreenContent';
 import { useAccount } from '../../../context/AccountContext';
+import { useIsMotionReduced } from '../../../context/MotionContext';
 import type { DraftAnswer } from '../../../domain/activeAttempt';
 import { gradeAnswer } from '../../../domain/gradeAttempt';
 import type { AttemptAnswer, Question } from '../../../domain/models';
+import { spacing } from '../../../theme/dimensions';
+import { layout } from '../../../theme/layout';
 import { OptionList } from './OptionList';
 
 interface QuestionPaneProps {
@@ -26,12 +30,27 @@ export function QuestionPane({ question, answer, canCheck }: QuestionPaneProps):
   const { t } = useTranslation();
   const { exam } = useAccount();
   const isComplete = answer.selectedKeys.length === question.requiredCount;
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [wasCheckedEarlier] = useState(answer.isChecked);
+  const isMotionReduced = useIsMotionReduced();
+
+  const revealVerdict = ({ nativeEvent }: LayoutChangeEvent): void => {
+    if (!wasCheckedEarlier) {
+      scrollView.current?.scrollTo({
+        y: nativeEvent.layout.y - spacing.md,
+        animated: !isMotionReduced,
+      });
+    }
+  };
+
   return (
-    <ScreenContent hasFooter>
+    <ScreenContent ref={scrollView} hasFooter>
       <StorageNotice />
       <QuestionStem stem={question.stem} />
       {answer.isChecked ? (
-        <CheckedAnswer question={question} answer={gradeAnswer(answer, question)} />
+        <View onLayout={revealVerdict} style={layout.stack}>
+          <CheckedAnswer question={question} answer={gradeAnswer(answer, question)} />
+        </View>
       ) : (
         <>
           <OptionList question={question} answer={answer} />

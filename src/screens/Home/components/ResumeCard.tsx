@@ -40,8 +40,8 @@ export function ResumeCard(): ReactElement | null {
   const { mode, deadlineAt, length, answeredCount } = summary;
   return (
     <Card style={styles.card}>
-      <View style={layout.splitRow}>
-        <View style={layout.shrink}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
           <AppText weight="semiBold">{`${t(`modes.${mode}`)} · ${code}`}</AppText>
           <SecondaryText>{t('resume.progress', { answeredCount, length })}</SecondaryText>
         </View>

@@ -10,6 +10,7 @@ import { Icon } from '../../../components/atoms/Icon';
 import { RankBadge } from '../../../components/atoms/RankBadge';
 import { SecondaryText } from '../../../components/atoms/SecondaryText';
 import { useProgress } from '../../../hooks/useProgress';
+import { useScreenSize } from '../../../hooks/useScreenSize';
 import { spacing } from '../../../theme/dimensions';
 import { layout } from '../../../theme/layout';
 
@@ -36,10 +37,16 @@ function Total({
   value,
   children,
 }: PropsWithChildren<{ label: string; value: string }>): ReactElement {
+  const { isNarrow } = useScreenSize();
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={layout.tightRow}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={isNarrow ? styles.stackedTotal : layout.tightRow}
+    >
       {children}
-      <View>
+      <View style={isNarrow && layout.center}>
         <AppText variant="button">{value}</AppText>
         <SecondaryText variant="caption">{label}</SecondaryText>
       </View>
@@ -48,6 +55,12 @@ function Total({
 }
 
 const styles = StyleSheet.create({
+  stackedTotal: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -37,7 +37,7 @@ export function RankingRow({ entry, isCurrentUser, color }: RankingRowProps): Re
         {entry.position === null ? '–' : t('format.number', { value: entry.position })}
       </AppText>
       <RankBadge rankId={entry.rankId} size={30} />
-      <View style={[layout.fill, layout.wrappingRow]}>
+      <View style={[layout.fill, layout.tightRow]}>
         <AppText {...textProps} numberOfLines={1} style={layout.shrink}>
           {entry.displayName}
         </AppText>

@@ -21,6 +21,7 @@ import type { StoredAttempt } from '../../../services/storage/accountRecords';
 import { layout } from '../../../theme/layout';
 
 const MAX_RING_SIZE = 156;
+const DETAIL_FONT_SCALE = 1.5;
 
 export function ScoreHeader({ attempt }: { attempt: StoredAttempt }): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +42,7 @@ export function ScoreHeader({ attempt }: { attempt: StoredAttempt }): ReactEleme
           <AppText
             variant="label"
             color="onBrandSecondary"
+            maxFontSizeMultiplier={DETAIL_FONT_SCALE}
           >{`${t(`modes.${attempt.mode}`)} · ${code}`}</AppText>
         </View>
       </View>
@@ -58,7 +60,11 @@ export function ScoreHeader({ attempt }: { attempt: StoredAttempt }): ReactEleme
           <Heading variant="title" color="onBrand" maxFontSizeMultiplier={1}>
             {t(attempt.passed ? 'results.passed' : 'results.notPassed')}
           </Heading>
-          <AppText variant="label" color="onBrandSecondary">
+          <AppText
+            variant="label"
+            color="onBrandSecondary"
+            maxFontSizeMultiplier={DETAIL_FONT_SCALE}
+          >
             {t('results.passMark', { passMarkPct })}
             {'\n'}
             {t('results.timeUsed', { duration: formatDuration(t, getDurationSeconds(attempt)) })}

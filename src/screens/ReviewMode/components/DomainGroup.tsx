@@ -72,6 +72,7 @@ export function DomainGroup({
           )}
           <Button
             isCompact
+            style={styles.practice}
             label={t('mistakes.practiceDomain')}
             icon={ZapIcon}
             tone="accentSoft"
@@ -83,4 +84,7 @@ export function DomainGroup({
   );
 }
 
-const styles = StyleSheet.create({ actions: { paddingVertical: 10 } });
+const styles = StyleSheet.create({
+  actions: { paddingVertical: 10 },
+  practice: { marginLeft: 'auto' },
+});

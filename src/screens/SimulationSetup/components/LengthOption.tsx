@@ -7,6 +7,7 @@ import { AppText } from '../../../components/atoms/AppText';
 import { Chip } from '../../../components/atoms/Chip';
 import { SecondaryText } from '../../../components/atoms/SecondaryText';
 import { SelectableCard } from '../../../components/molecules/SelectableCard';
+import { useScreenSize } from '../../../hooks/useScreenSize';
 import { COMPACT_FONT_SCALE } from '../../../theme/typography';
 
 interface LengthOptionProps {
@@ -25,6 +26,7 @@ export function LengthOption({
   onPress,
 }: LengthOptionProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useScreenSize();
   const duration =
     timeLimitSeconds === null
       ? t('setup.untimed')
@@ -44,7 +46,7 @@ export function LengthOption({
       <Chip
         label={detail}
         tone={isLocked ? 'warning' : 'neutral'}
-        icon={isLocked ? LockIcon : undefined}
+        icon={isLocked && !isNarrow ? LockIcon : undefined}
         maxFontScale={1}
       />
     </SelectableCard>

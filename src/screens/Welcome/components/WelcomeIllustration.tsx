@@ -1,24 +1,23 @@
 import ZapIcon from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Circle, G, Path, Rect, Svg } from 'react-native-svg';
 
 import { Chip } from '../../../components/atoms/Chip';
 import { RankBadge } from '../../../components/atoms/RankBadge';
 import { XP_PER_CORRECT_ANSWER } from '../../../domain/scoring';
+import { useScreenSize } from '../../../hooks/useScreenSize';
 import { lightColors } from '../../../theme/colors';
 import { spacing } from '../../../theme/dimensions';
 import { layout } from '../../../theme/layout';
 
-/** Below this window height the form needs the space. */
-const MIN_WINDOW_HEIGHT = 760;
 const OPTION_TOPS = [56, 100, 144];
 const CORRECT_OPTION_TOP = 100;
 
 export function WelcomeIllustration(): ReactElement | null {
   const { t } = useTranslation();
-  if (useWindowDimensions().height < MIN_WINDOW_HEIGHT) {
+  if (useScreenSize().isShort) {
     return null;
   }
   return (
@@ -34,6 +33,7 @@ export function WelcomeIllustration(): ReactElement | null {
           <Chip
             isLarge
             tone="accent"
+            maxFontScale={1}
             icon={ZapIcon}
             label={t('format.xpGain', { xp: XP_PER_CORRECT_ANSWER })}
           />
