@@ -13,12 +13,15 @@ import type { Clock } from '../src/platform/clock';
 import type { KeyValueStorage } from '../src/platform/storage';
 
 export type FakeBillingOutcome = 'success' | BillingErrorCode;
+export type FakePricesOutcome = 'success' | 'pending' | 'failed';
 
 interface FakeBillingOptions {
   storage: KeyValueStorage;
   clock: Clock;
   /** Decides how `purchase` and `restore` end. 'unavailable' fails the other methods too. */
   getOutcome?(): FakeBillingOutcome;
+  /** Decides how `getProducts` ends. */
+  pricesOutcome?: FakePricesOutcome;
 }
 
 const PURCHASE_KEY = 'dev/purchase';
@@ -54,6 +57,7 @@ export function createFakeBilling({
   storage,
   clock,
   getOutcome = () => 'success',
+  pricesOutcome = 'success',
 }: FakeBillingOptions): Billing {
   function assertAvailable(): void {
     if (getOutcome() === 'unavailable') {
@@ -80,7 +84,10 @@ export function createFakeBilling({
   return {
     async getProducts() {
       assertAvailable();
-      return PRODUCTS;
+      if (pricesOutcome === 'failed') {
+        throw new BillingError('failed');
+      }
+      return pricesOutcome === 'pending' ? new Promise<never>(() => {}) : PRODUCTS;
     },
     async purchase(productId) {
       assertSuccess();

@@ -4,7 +4,7 @@ import { systemClock } from '../../src/platform/clock';
 import type { AppDependencies } from '../../src/platform/dependencies';
 import { systemAppState } from '../../src/platform/monitors';
 import { openWebSocket } from '../../src/platform/sockets';
-import { createFakeBilling, type FakeBillingOutcome } from '../fakeBilling';
+import { createFakeBilling, type FakeBillingOutcome, type FakePricesOutcome } from '../fakeBilling';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { browserLinks, browserNetwork, createConsoleReminders } from './browserDevice';
 import { browserPasskeys } from './browserPasskeys';
@@ -12,7 +12,8 @@ import { indexedDbStorage, localTokenStorage } from './browserStorage';
 
 /**
  * Browser stand-ins for the phone. The page's query string selects their outcomes:
- * `?billing=cancelled`, `failed` or `unavailable`, and `?notifications=denied`.
+ * `?billing=cancelled`, `failed` or `unavailable`; `?prices=pending` or `failed`; and
+ * `?notifications=denied`.
  */
 export function createPreviewDependencies(): AppDependencies {
   const query = new URLSearchParams(window.location.search);
@@ -27,6 +28,7 @@ export function createPreviewDependencies(): AppDependencies {
       storage: indexedDbStorage,
       clock: systemClock,
       getOutcome: () => billingOutcome,
+      pricesOutcome: (query.get('prices') ?? 'success') as FakePricesOutcome,
     }),
     passkeys: browserPasskeys,
     reminders: createConsoleReminders(query.get('notifications') !== 'denied'),

@@ -24,6 +24,16 @@ const showPaywall: Scene = async context => {
 export const paywallScenes: Scenes = {
   paywall: showPaywall,
   'paywall-end': createScrolledScene(showPaywall),
+  'paywall-prices-loading': async ({ app, setup, t }) => {
+    await setup.openHome({}, '/?prices=pending');
+    await app.tapRow(t('ads.home'));
+    return app.getByRole('progressbar');
+  },
+  'paywall-prices-failed': async ({ app, setup, t }) => {
+    await setup.openHome({}, '/?prices=failed');
+    await app.tapRow(t('ads.home'));
+    return app.getByRole('heading', t('paywall.pricesFailed'));
+  },
   'paywall-buying': async context => {
     await context.app.network.suspendRequests(VERIFY_PATH);
     await buyMonthlyPlan(context);
