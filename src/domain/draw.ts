@@ -51,11 +51,15 @@ export function drawQuestions({
 
 function sortByLastSeen(questions: Question[], pastAttempts: Attempt[]): Question[] {
   const lastAttemptIndexes = new Map<string, number>();
-  pastAttempts.forEach((attempt, attemptIndex) => {
-    for (const answer of attempt.answers.filter(hasSelection)) {
-      lastAttemptIndexes.set(answer.questionId, attemptIndex);
+  const unseenIds = new Set(questions.map(question => question.id));
+  // Searches from the newest attempt, so that a long history is seldom read to its start.
+  for (let index = pastAttempts.length - 1; index >= 0 && unseenIds.size > 0; index--) {
+    for (const answer of pastAttempts[index].answers) {
+      if (hasSelection(answer) && unseenIds.delete(answer.questionId)) {
+        lastAttemptIndexes.set(answer.questionId, index);
+      }
     }
-  });
+  }
   const getLastIndex = (question: Question): number => lastAttemptIndexes.get(question.id) ?? -1;
   return [...questions].sort((first, second) => getLastIndex(first) - getLastIndex(second));
 }

@@ -1,5 +1,5 @@
 import type { Attempt, AttemptAnswer, Domain } from './models';
-import { calculateScorePct, countCorrectAnswers, hasSelection } from './scoring';
+import { calculateScorePct, hasSelection } from './scoring';
 
 const MIN_ANSWERS_FOR_WEAK_DOMAIN = 5;
 
@@ -25,9 +25,14 @@ export function calculateDomainAccuracies(
   answers: AttemptAnswer[],
 ): DomainAccuracy[] {
   return domains.map(domain => {
-    const domainAnswers = answers.filter(answer => answer.domainId === domain.id);
-    const correctCount = countCorrectAnswers(domainAnswers);
-    const answerCount = domainAnswers.length;
+    let answerCount = 0;
+    let correctCount = 0;
+    for (const answer of answers) {
+      if (answer.domainId === domain.id) {
+        answerCount += 1;
+        correctCount += answer.isCorrect ? 1 : 0;
+      }
+    }
     const accuracyPct = answerCount > 0 ? calculateScorePct(correctCount, answerCount) : 0;
     return { domain, correctCount, answerCount, accuracyPct };
   });

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useColors } from '../../theme/ThemeContext';
@@ -12,7 +12,7 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = 20,
@@ -21,6 +21,6 @@ export function Icon({
   return (
     <Glyph color={useColors()[color]} size={size} strokeWidth={strokeWidth} style={styles.icon} />
   );
-}
+});
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

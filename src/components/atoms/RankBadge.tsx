@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Defs, G, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
@@ -17,7 +17,13 @@ const EMBLEMS: Record<RankId, { d: string; strokeWidth: number }> = {
   diamond: { d: 'M25 22h14l6 8-13 15-13-15zM19 30h26', strokeWidth: 3 },
 };
 
-export function RankBadge({ rankId, size }: { rankId: RankId; size: number }): ReactElement {
+export const RankBadge = memo(function RankBadge({
+  rankId,
+  size,
+}: {
+  rankId: RankId;
+  size: number;
+}): ReactElement {
   const { t } = useTranslation();
   const gradientId = useId();
   const { light, base, emblem } = rankColors[rankId];
@@ -48,4 +54,4 @@ export function RankBadge({ rankId, size }: { rankId: RankId; size: number }): R
       </Svg>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,11 @@ import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../atoms/AppText';
 import { ListRow } from './ListRow';
 
-export function AttemptRow({ attempt }: { attempt: StoredAttempt }): ReactElement {
+export const AttemptRow = memo(function AttemptRow({
+  attempt,
+}: {
+  attempt: StoredAttempt;
+}): ReactElement {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const navigation = useRootNavigation();
@@ -46,7 +50,7 @@ export function AttemptRow({ attempt }: { attempt: StoredAttempt }): ReactElemen
       onPress={() => navigation.navigate('Results', { attemptId: attempt.id })}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   score: { minWidth: 54, minHeight: 40, paddingHorizontal: spacing.xs, borderRadius: radii.tile },

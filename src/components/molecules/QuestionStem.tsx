@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { splitParagraphs } from '../../domain/paragraphs';
@@ -6,7 +6,7 @@ import { spacing } from '../../theme/dimensions';
 import { AppText } from '../atoms/AppText';
 
 /** The last paragraph is the question itself, and is bold. */
-export function QuestionStem({ stem }: { stem: string }): ReactElement {
+export const QuestionStem = memo(function QuestionStem({ stem }: { stem: string }): ReactElement {
   const paragraphs = splitParagraphs(stem);
   return (
     <View style={styles.stem}>
@@ -21,6 +21,6 @@ export function QuestionStem({ stem }: { stem: string }): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ stem: { gap: spacing.sm, marginBottom: spacing.xs } });

@@ -13,6 +13,8 @@ interface ScreenListProps<T> extends ScrollLayoutOptions {
   header?: ReactNode;
   /** Space below the last row, for an element that floats over the list. */
   footerHeight?: number;
+  /** Rows in the first render. Lower it when the header fills most of the screen. */
+  initialRowCount?: number;
 }
 
 /** A screen's virtualized list, drawn as one card. */
@@ -22,6 +24,7 @@ export function ScreenList<T>({
   renderRow,
   header,
   footerHeight,
+  initialRowCount,
   ...options
 }: ScreenListProps<T>): ReactElement {
   return (
@@ -30,6 +33,7 @@ export function ScreenList<T>({
       data={items}
       keyExtractor={getKey}
       windowSize={7}
+      initialNumToRender={initialRowCount}
       ListHeaderComponent={
         <>
           {options.hero}

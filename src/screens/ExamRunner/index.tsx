@@ -17,6 +17,12 @@ export function ExamRunnerScreen(): ReactElement {
   const finishAttempt = useFinishAttempt();
   const [dialog, setDialog] = useState<RunnerDialog | null>(null);
   const confirmLeaving = useCallback(() => setDialog('leave'), []);
+  const openGrid = useCallback(() => setDialog('grid'), []);
+  const isComplete = listIncompleteIndexes(attempt?.answers ?? [], questions).length === 0;
+  const requestSubmit = useCallback(
+    () => (isComplete ? finishAttempt() : setDialog('submit')),
+    [isComplete, finishAttempt],
+  );
   useAutomaticPause();
   useBackInterception(confirmLeaving);
 
@@ -24,14 +30,6 @@ export function ExamRunnerScreen(): ReactElement {
     // The attempt was submitted or discarded, and this screen is being removed.
     return <Screen isBranded />;
   }
-
-  const requestSubmit = (): void => {
-    if (listIncompleteIndexes(attempt.answers, questions).length > 0) {
-      setDialog('submit');
-    } else {
-      finishAttempt();
-    }
-  };
 
   const { currentIndex, answers, mode } = attempt;
   return (
@@ -46,7 +44,7 @@ export function ExamRunnerScreen(): ReactElement {
       <RunnerFooter
         currentIndex={currentIndex}
         length={answers.length}
-        onOpenGrid={() => setDialog('grid')}
+        onOpenGrid={openGrid}
         onSubmit={requestSubmit}
       />
       {dialog && (

@@ -77,6 +77,7 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
               </>
             }
             items={shownIndexes}
+            initialRowCount={3}
             getKey={String}
             renderRow={index => (
               <AnswerRow

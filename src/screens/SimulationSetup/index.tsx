@@ -1,5 +1,4 @@
 import InfoIcon from 'lucide-react-native/icons/info';
-import PlayIcon from 'lucide-react-native/icons/play';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
@@ -11,14 +10,11 @@ import { ListCard } from '../../components/molecules/ListCard';
 import { Notice } from '../../components/molecules/Notice';
 import { ScreenHeader } from '../../components/molecules/ScreenHeader';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
-import { ResumePrompt } from '../../components/organisms/ResumePrompt';
 import { Screen } from '../../components/templates/Screen';
 import { ScreenContent } from '../../components/templates/ScreenContent';
-import { FooterButton, ScreenFooter } from '../../components/templates/ScreenFooter';
 import { useAccountState } from '../../context/AccountContext';
 import { FREE_SIMULATION_LENGTHS } from '../../domain/draw';
 import { getTimeLimitSeconds, SECONDS_PER_QUESTION } from '../../domain/timer';
-import { useAttemptStarter } from '../../hooks/useAttemptStarter';
 import { useCertification } from '../../hooks/useCertification';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsPremium } from '../../hooks/useIsPremium';
@@ -28,6 +24,7 @@ import { getSelectedDownload } from '../../services/account/selectors';
 import { spacing } from '../../theme/dimensions';
 import { DomainQuotas } from './components/DomainQuotas';
 import { LengthOption } from './components/LengthOption';
+import { StartFooter } from './components/StartFooter';
 
 const DEFAULT_LENGTH = 20;
 
@@ -41,7 +38,6 @@ export function SimulationSetupScreen({
   const isOnline = useIsOnline();
   const hasDownload = useAccountState(state => getSelectedDownload(state) !== null);
   const poolSize = useQuestionPool()?.length ?? Infinity;
-  const starter = useAttemptStarter();
   const [chosenLength, setChosenLength] = useState(DEFAULT_LENGTH);
   const [timed, setTimed] = useState(true);
 
@@ -95,16 +91,7 @@ export function SimulationSetupScreen({
         <Heading style={styles.laterHeading}>{t('setup.expect')}</Heading>
         <DomainQuotas certification={certification} length={Math.min(length, poolSize)} />
       </ScreenContent>
-      <ScreenFooter>
-        <FooterButton
-          label={t('setup.start')}
-          icon={PlayIcon}
-          isDisabled={needsConnection}
-          isLoading={starter.startingRequest !== null}
-          onPress={() => starter.requestAttempt({ mode: 'simulation', length, timed })}
-        />
-      </ScreenFooter>
-      <ResumePrompt starter={starter} />
+      <StartFooter request={{ mode: 'simulation', length, timed }} isDisabled={needsConnection} />
     </Screen>
   );
 }

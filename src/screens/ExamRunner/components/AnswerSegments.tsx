@@ -1,11 +1,16 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 
 import type { DraftAnswer } from '../../../domain/activeAttempt';
 import { hasSelection } from '../../../domain/scoring';
-import { createStyles } from '../../../theme/createStyles';
+import { useColors } from '../../../theme/ThemeContext';
+import type { ColorName } from '../../../theme/colors';
+import { spacing } from '../../../theme/dimensions';
 
+const BAR_HEIGHT = 6;
 const MAX_WIDE_SEGMENT_COUNT = 20;
+const SEGMENT_COLORS = ['onBrandSurface', 'accent', 'flag'] as const;
 
 /** The live progress bar, with one segment for each question. The counts below it are its text. */
 export const AnswerSegments = memo(function AnswerSegments({
@@ -13,36 +18,41 @@ export const AnswerSegments = memo(function AnswerSegments({
 }: {
   answers: DraftAnswer[];
 }): ReactElement {
-  const styles = useStyles();
+  const colors = useColors();
+  const barWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const isWide = answers.length <= MAX_WIDE_SEGMENT_COUNT;
+  const gap = isWide ? 3 : 1;
+  const capRadius = isWide ? BAR_HEIGHT / 2 : 0;
+  const step = (barWidth + gap) / answers.length;
+
+  // One path for each color is much cheaper to mount than 65 views.
+  const buildPath = (color: ColorName): string =>
+    answers
+      .map((answer, index) =>
+        getSegmentColor(answer) === color
+          ? `M${index * step + capRadius} ${BAR_HEIGHT / 2}h${step - gap - 2 * capRadius}`
+          : '',
+      )
+      .join('');
+
   return (
-    <View
-      aria-hidden
-      style={[styles.bar, answers.length > MAX_WIDE_SEGMENT_COUNT && styles.denseBar]}
-    >
-      {answers.map((answer, index) => (
-        <Segment key={index} answer={answer} />
+    <Svg aria-hidden width={barWidth} height={BAR_HEIGHT}>
+      {SEGMENT_COLORS.map(color => (
+        <Path
+          key={color}
+          d={buildPath(color)}
+          stroke={colors[color]}
+          strokeWidth={BAR_HEIGHT}
+          strokeLinecap={isWide ? 'round' : 'butt'}
+        />
       ))}
-    </View>
+    </Svg>
   );
 });
 
-const Segment = memo(function Segment({ answer }: { answer: DraftAnswer }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View
-      style={[
-        styles.segment,
-        hasSelection(answer) && styles.answered,
-        answer.flagged && styles.flagged,
-      ]}
-    />
-  );
-});
-
-const useStyles = createStyles(colors => ({
-  bar: { flexDirection: 'row', gap: 3 },
-  denseBar: { gap: 1 },
-  segment: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.onBrandSurface },
-  answered: { backgroundColor: colors.accent },
-  flagged: { backgroundColor: colors.flag },
-}));
+function getSegmentColor(answer: DraftAnswer): ColorName {
+  if (answer.flagged) {
+    return 'flag';
+  }
+  return hasSelection(answer) ? 'accent' : 'onBrandSurface';
+}

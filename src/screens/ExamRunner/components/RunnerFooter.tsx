@@ -1,5 +1,5 @@
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,7 +15,7 @@ interface RunnerFooterProps {
   onSubmit(): void;
 }
 
-export function RunnerFooter({
+export const RunnerFooter = memo(function RunnerFooter({
   currentIndex,
   length,
   onOpenGrid,
@@ -39,7 +39,7 @@ export function RunnerFooter({
       />
     </PagerFooter>
   );
-}
+});
 
 const styles = StyleSheet.create({
   gridButton: { width: sizes.button, height: sizes.button, borderRadius: radii.card },

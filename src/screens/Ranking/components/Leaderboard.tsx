@@ -1,6 +1,6 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import TrophyIcon from 'lucide-react-native/icons/trophy';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ import { ResetCountdown } from './ResetCountdown';
 
 const PINNED_ROW_CLEARANCE = 64;
 
-export function Leaderboard({
+export const Leaderboard = memo(function Leaderboard({
   ranking,
   onRefresh,
 }: {
@@ -73,7 +73,7 @@ export function Leaderboard({
       </View>
     </Screen>
   );
-}
+});
 
 const useStyles = createStyles(colors => ({
   header: { paddingBottom: 0 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +18,11 @@ interface RankingRowProps {
   color?: ColorName;
 }
 
-export function RankingRow({ entry, isCurrentUser, color }: RankingRowProps): ReactElement {
+export const RankingRow = memo(function RankingRow({
+  entry,
+  isCurrentUser,
+  color,
+}: RankingRowProps): ReactElement {
   const { t } = useTranslation();
   const textProps = {
     color,
@@ -48,7 +52,7 @@ export function RankingRow({ entry, isCurrentUser, color }: RankingRowProps): Re
       <AppText {...textProps}>{t('format.xp', { xp: entry.xp })}</AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: 54, paddingVertical: spacing.sm },
