@@ -77,7 +77,7 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
               </>
             }
             items={shownIndexes}
-            initialRowCount={3}
+            initialRowCount={4}
             getKey={String}
             renderRow={index => (
               <AnswerRow
