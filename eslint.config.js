@@ -18,7 +18,15 @@ function restrictImports(files, directories) {
   };
 }
 
-const INTERFACE_DIRECTORIES = ['screens', 'navigation', 'components', 'hooks', 'context'];
+const INTERFACE_DIRECTORIES = [
+  'screens',
+  'navigation',
+  'components',
+  'hooks',
+  'context',
+  'theme',
+  'i18n',
+];
 
 module.exports = [
   { ignores: ['android', 'ios', 'server', 'build', 'coverage', 'test-results', 'src/generated'] },

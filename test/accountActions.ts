@@ -1,7 +1,7 @@
-import { calculateCurrentProgress, type CurrentProgress } from '../src/domain/progress';
-import type { Account } from '../src/services/account/Account';
+import type { CurrentProgress } from '../src/domain/progress';
+import { Account } from '../src/services/account/Account';
 import type { AttemptOutcome, AttemptRequest } from '../src/services/account/ExamService';
-import { getCurrentDates, listQueuedAttempts } from '../src/services/account/selectors';
+import { getCurrentDates, getCurrentProgress } from '../src/services/account/selectors';
 import type { StoredAttempt } from '../src/services/storage/accountRecords';
 import { flushPromises, getTimestamp, SECOND_MS, setTime } from './clock';
 import { CORRECT_KEY, WRONG_KEY } from './factories';
@@ -50,10 +50,5 @@ export function listSyncStatuses({ store }: Account): StoredAttempt['syncStatus'
 
 /** Returns the progress that the screens show. */
 export function getShownProgress({ store }: Account, { clock }: FakeDevice): CurrentProgress {
-  const { serverProgress, attempts } = store.state;
-  return calculateCurrentProgress(
-    serverProgress,
-    listQueuedAttempts(attempts),
-    getCurrentDates(clock),
-  );
+  return getCurrentProgress(store.state, getCurrentDates(clock));
 }

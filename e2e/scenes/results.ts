@@ -81,7 +81,7 @@ export const resultsScenes: Scenes = {
     await app.runner.startQuickPractice();
     await app.network.failRequests('/attempts', 422, 'unknown_question');
     await finishAttempt(context);
-    return app.getAlert(t('results.refused'));
+    return app.getAlert(t('results.uploadFailed'));
   },
   'results-upload-delayed': async context => {
     const { app, setup, t } = context;

@@ -20,8 +20,8 @@ export class SeededAccount {
     this.headers = { Authorization: `Bearer ${sessionToken}` };
   }
 
-  async listQuestions(certificationId = this.profile.certificationId): Promise<Question[]> {
-    const path = `/questions?cert=${certificationId}`;
+  async listQuestions(): Promise<Question[]> {
+    const path = `/questions?cert=${this.profile.certificationId}`;
     return (await this.getJson<ApiSchemas['QuestionDelta']>(path)).questions;
   }
 

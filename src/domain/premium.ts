@@ -8,8 +8,13 @@ export function isPremiumAt(entitlement: Entitlement | null, instant: Date): boo
   return !!entitlement?.expiresAt && Date.parse(entitlement.expiresAt) > instant.getTime();
 }
 
+/** The server reports no limit during premium, so the default applies after an offline lapse. */
+export function getFreeAiLimit(usage: AiUsage | null): number {
+  return usage?.limit ?? FREE_AI_DAILY_LIMIT;
+}
+
 /** Returns how many AI explanations a free user has left on the UTC date of `now`. */
 export function countRemainingAiExplanations(usage: AiUsage | null, now: Date): number {
   const usedCount = usage?.date === getCalendarDate(now) ? usage.count : 0;
-  return Math.max(0, FREE_AI_DAILY_LIMIT - usedCount);
+  return Math.max(0, getFreeAiLimit(usage) - usedCount);
 }

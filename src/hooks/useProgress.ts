@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import { useAccountState } from '../context/AccountContext';
 import { useDependencies } from '../context/DependenciesContext';
-import { calculateCurrentProgress, type CurrentProgress } from '../domain/progress';
-import { getCurrentDates, listQueuedAttempts } from '../services/account/selectors';
+import type { CurrentProgress } from '../domain/progress';
+import { getCurrentDates, getCurrentProgress } from '../services/account/selectors';
 import { useClockValue } from './useClockValue';
 
 /** Returns XP, rank, streak and mistakes, with the queued attempts applied. */
@@ -14,8 +14,7 @@ export function useProgress(): CurrentProgress {
   const weekStart = useClockValue(() => getCurrentDates(clock).weekStart);
   const today = useClockValue(() => getCurrentDates(clock).today);
   return useMemo(
-    () =>
-      calculateCurrentProgress(serverProgress, listQueuedAttempts(attempts), { weekStart, today }),
+    () => getCurrentProgress({ serverProgress, attempts }, { weekStart, today }),
     [serverProgress, attempts, weekStart, today],
   );
 }

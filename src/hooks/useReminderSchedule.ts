@@ -1,4 +1,3 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,17 +5,9 @@ import { useAccountState } from '../context/AccountContext';
 import { useDependencies } from '../context/DependenciesContext';
 import { useToast } from '../context/ToastContext';
 import { getNextReminderDate } from '../domain/reminderTime';
+import { useNotificationPermission } from './useNotificationPermission';
 
-/** Refetched on foreground, because the user can change it in the system settings. */
-export function useNotificationPermission(): UseQueryResult<boolean> {
-  const { reminders } = useDependencies();
-  return useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => reminders.hasPermission(),
-  });
-}
-
-/** Keeps the device's daily notification in step with the profile's time and language. */
+/** Keeps the device's daily notification synchronized with the profile's time and language. */
 export function useReminderSchedule(): void {
   const { t } = useTranslation();
   const { reminders, clock } = useDependencies();

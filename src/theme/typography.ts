@@ -47,3 +47,6 @@ export const maxFontScales: Record<TextVariant, number> = {
 
 /** The limit for text in a control of fixed size, or beside text that needs the width more. */
 export const COMPACT_FONT_SCALE = 1.2;
+
+/** The limit for text in a narrow column beside a chart. */
+export const DETAIL_FONT_SCALE = 1.5;

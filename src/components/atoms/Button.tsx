@@ -14,6 +14,7 @@ import { Touchable } from './Touchable';
 
 export interface ButtonProps {
   label: string;
+  /** Called without the press event, so a function with optional parameters can be passed. */
   onPress(): void;
   tone?: Tone;
   icon?: LucideIcon;

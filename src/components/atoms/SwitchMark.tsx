@@ -5,13 +5,13 @@ import { useTransitionValue } from '../../hooks/useTransitionValue';
 import { createStyles } from '../../theme/createStyles';
 import { radii } from '../../theme/dimensions';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 const SLIDE_DURATION_MS = 160;
 
 /** Decorative: the enclosing row has the role and the state. */
 export function SwitchMark({ isOn }: { isOn: boolean }): ReactElement {
   const styles = useStyles();
-  const offset = isOn ? THUMB_TRAVEL : 0;
+  const offset = isOn ? THUMB_OFFSET : 0;
   const translateX = useTransitionValue(offset, SLIDE_DURATION_MS, offset);
   return (
     <View style={[styles.track, isOn && styles.trackOn]}>

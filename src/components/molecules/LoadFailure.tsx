@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { ConnectionError } from '../../services/api/ApiError';
 import { StateMessage } from './StateMessage';
 
 interface LoadFailureProps {
   onRetry(): void;
-  /** Set it when the device has a network but the server did not answer. */
-  isUnreachable?: boolean;
+  error?: Error | null;
   offlineTitle?: string;
   offlineMessage?: string;
 }
@@ -18,12 +18,12 @@ interface LoadFailureProps {
 /** The offline state without a connection, and otherwise the error state. */
 export function LoadFailure({
   onRetry,
-  isUnreachable,
+  error,
   offlineTitle,
   offlineMessage,
 }: LoadFailureProps): ReactElement {
   const { t } = useTranslation();
-  const isOffline = !useIsOnline() || isUnreachable;
+  const isOffline = !useIsOnline() || error instanceof ConnectionError;
   const content = isOffline
     ? {
         icon: WifiOffIcon,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { AttemptStarter } from '../../hooks/useAttemptStarter';
 import { useRootNavigation } from '../../navigation/routes';
 import { Button } from '../atoms/Button';
-import { ConfirmationSheet } from './Confirmation';
+import { ConfirmationSheet } from './SheetMessage';
 
 /** Asks what to do with the unfinished attempt when `starter` requests another. */
 export function ResumePrompt({ starter }: { starter: AttemptStarter }): ReactElement | null {

@@ -14,8 +14,8 @@ import { layout } from '../../theme/layout';
 import { Heading } from '../atoms/Heading';
 import { IconButton } from '../atoms/IconButton';
 
-const RISE_DISTANCE = 160;
-const RISE_DURATION_MS = 240;
+const SLIDE_DISTANCE = 160;
+const SLIDE_DURATION_MS = 240;
 
 interface SheetProps extends PropsWithChildren {
   /** The dialog's accessible name. */
@@ -35,7 +35,7 @@ export function Sheet({ label, footer, onClose, children }: SheetProps): ReactEl
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const animationType = useIsMotionReduced() ? 'none' : 'fade';
-  const translateY = useTransitionValue(0, RISE_DURATION_MS, RISE_DISTANCE);
+  const translateY = useTransitionValue(0, SLIDE_DURATION_MS, SLIDE_DISTANCE);
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
   useAnnouncement(label);
 

@@ -39,6 +39,7 @@ export function ScreenList<T>({
           {options.hero}
           <View style={[styles.gutter, styles.header]}>
             {header}
+            {/* Adds the column's gap above the list, only when there is a card before it. */}
             <View />
           </View>
         </>
@@ -57,6 +58,5 @@ export function ScreenList<T>({
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: spacing.lg },
-  // The header's empty last child adds a gap above the list only when there are cards.
   header: { gap: spacing.md, paddingTop: 14 },
 });

@@ -228,7 +228,7 @@ export const en = {
         'Too fast to count for XP: under {{seconds}} seconds a question. Your answers still count for review.',
       xp_limit: "This attempt's XP couldn't be counted. Your answers still count for review.",
     },
-    refused: "This attempt couldn't be uploaded. It stays on this phone and earns no XP.",
+    uploadFailed: "This attempt couldn't be uploaded. It stays on this phone and earns no XP.",
     byDomain: 'By domain',
     domainSummary:
       '{{name}}: {{correctCount}} of {{answerCount}} correct, {{accuracyPct}}%. Pass mark {{passMarkPct}}%.',
@@ -304,7 +304,7 @@ export const en = {
     count_one: '{{count, number}} attempt',
     count_other: '{{count, number}} attempts',
     queued: 'Waiting to sync',
-    refused: 'Not uploaded',
+    uploadFailed: 'Not uploaded',
     emptyTitle: 'No attempts yet.',
     emptyMessage: 'Start your first practice.',
   },

@@ -217,7 +217,7 @@ export const es: Translations = {
       xp_limit:
         'El XP de este intento no se pudo contar. Tus respuestas sí cuentan para el repaso.',
     },
-    refused: 'Este intento no se pudo enviar. Se queda en este teléfono y no da XP.',
+    uploadFailed: 'Este intento no se pudo enviar. Se queda en este teléfono y no da XP.',
     byDomain: 'Por dominio',
     domainSummary:
       '{{name}}: {{correctCount}} de {{answerCount}} correctas, {{accuracyPct}}%. Nota mínima {{passMarkPct}}%.',
@@ -293,7 +293,7 @@ export const es: Translations = {
     count_one: '{{count, number}} intento',
     count_other: '{{count, number}} intentos',
     queued: 'Pendiente de envío',
-    refused: 'No enviado',
+    uploadFailed: 'No enviado',
     emptyTitle: 'Aún no hay intentos.',
     emptyMessage: 'Empieza tu primera práctica.',
   },

@@ -214,7 +214,7 @@ export const ptBR: Translations = {
         'Rápido demais para valer XP: menos de {{seconds}} segundos por questão. As respostas valem para a revisão.',
       xp_limit: 'O XP desta tentativa não pôde ser contado. As respostas valem para a revisão.',
     },
-    refused: 'Esta tentativa não pôde ser enviada. Ela fica neste celular e não rende XP.',
+    uploadFailed: 'Esta tentativa não pôde ser enviada. Ela fica neste celular e não rende XP.',
     byDomain: 'Por domínio',
     domainSummary:
       '{{name}}: {{correctCount}} de {{answerCount}} certas, {{accuracyPct}}%. Nota de corte {{passMarkPct}}%.',
@@ -291,7 +291,7 @@ export const ptBR: Translations = {
     count_one: '{{count, number}} tentativa',
     count_other: '{{count, number}} tentativas',
     queued: 'Aguardando envio',
-    refused: 'Não enviada',
+    uploadFailed: 'Não enviada',
     emptyTitle: 'Nenhuma tentativa ainda.',
     emptyMessage: 'Comece seu primeiro treino.',
   },

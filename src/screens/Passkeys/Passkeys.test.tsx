@@ -41,6 +41,7 @@ describe('Passkeys', () => {
 
     await pressButton('Add a passkey');
 
+    expect(screen.queryByText(/^We couldn't add a passkey/)).not.toBeOnTheScreen();
     expect(screen.getByText('No passkeys yet')).toBeOnTheScreen();
   });
 

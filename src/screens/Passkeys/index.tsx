@@ -54,9 +54,7 @@ export function PasskeysScreen(): ReactElement {
           />
         )}
         {!passkeys && !error && <Skeleton heights={[46, 130]} />}
-        {!passkeys && error && (
-          <LoadFailure isUnreachable={error instanceof ConnectionError} onRetry={refetch} />
-        )}
+        {!passkeys && error && <LoadFailure error={error} onRetry={refetch} />}
         {passkeys?.length === 0 && (
           <StateMessage
             icon={KeyRoundIcon}

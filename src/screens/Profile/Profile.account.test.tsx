@@ -31,6 +31,18 @@ describe('Sign out', () => {
     expect(screen.getByText(/^1 attempt hasn't synced yet/)).toBeOnTheScreen();
   });
 
+  it('waits while an attempt is neither synced nor saved', async () => {
+    const { server, device } = await renderScenario({ questions: [buildQuestion()] });
+    server.setMode({ type: 'offline' });
+    device.storage.isFull = true;
+    await finishQuickPractice({ correctCount: 1 });
+    await openTab('Profile');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByRole('button', { name: 'Sign out', disabled: true })).toBeOnTheScreen();
+  });
+
   it("shows the next account none of the previous account's data", async () => {
     const { server } = await renderScenario({
       attempts: [{ answers: buildAnswers({ correctCount: 5 }) }],

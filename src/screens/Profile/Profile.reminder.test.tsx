@@ -93,7 +93,8 @@ describe('denied notification permission', () => {
   });
 
   it('offers a way to the system settings', async () => {
-    const { device } = await renderReminder('denied', '19:00');
+    const { device } = await renderReminder('denied');
+    await pressControl('switch', REMINDER_SWITCH);
 
     await pressButton('Open settings');
 

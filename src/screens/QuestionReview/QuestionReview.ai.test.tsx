@@ -93,8 +93,9 @@ describe('Explain with AI', () => {
     expect(screen.getByText('Unlimited AI explanations')).toBeOnTheScreen();
   });
 
-  it('restores the quota at 00:00 UTC while the screen is open', async () => {
-    await renderReview({ usedCount: 3 });
+  it('restores the quota at 00:00 UTC while the screen is open, at UTC-8', async () => {
+    const { device } = await renderReview({ usedCount: 3 });
+    device.utcOffsetMinutes = -480;
 
     await skipTime(12 * HOUR_MS);
 

@@ -11,7 +11,6 @@ import { ScreenContent } from '../../components/templates/ScreenContent';
 import { useAttemptQuestions } from '../../hooks/useAttemptQuestions';
 import { useAttempt } from '../../hooks/useAttempts';
 import type { RootScreenProps } from '../../navigation/routes';
-import { ConnectionError } from '../../services/api/ApiError';
 import { ReviewedQuestion } from './components/ReviewedQuestion';
 
 export function QuestionReviewScreen({
@@ -38,9 +37,7 @@ export function QuestionReviewScreen({
         {question && (
           <ReviewedQuestion question={question} answer={answer} explanations={explanations} />
         )}
-        {!question && error && (
-          <LoadFailure isUnreachable={error instanceof ConnectionError} onRetry={refetch} />
-        )}
+        {!question && error && <LoadFailure error={error} onRetry={refetch} />}
         {!question && !error && <Skeleton heights={[140, 100, 100, 100]} />}
       </ScreenContent>
       <PagerFooter

@@ -11,7 +11,6 @@ import { Screen } from '../../components/templates/Screen';
 import { ScreenContent } from '../../components/templates/ScreenContent';
 import { TabScreen } from '../../components/templates/TabScreen';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { ConnectionError } from '../../services/api/ApiError';
 import { Leaderboard } from './components/Leaderboard';
 import { ResetCountdown } from './components/ResetCountdown';
 import { useLiveRanking } from './hooks/useLiveRanking';
@@ -25,7 +24,7 @@ export function RankingScreen(): ReactElement {
     return (
       <TabScreen title={t('tabs.Ranking')}>
         <LoadFailure
-          isUnreachable={error instanceof ConnectionError}
+          error={error}
           offlineTitle={t('ranking.offlineTitle')}
           offlineMessage={t('ranking.offlineMessage')}
           onRetry={refetch}

@@ -99,7 +99,7 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
             <FooterButton
               label={t('results.reviewAnswers')}
               maxFontScale={COMPACT_FONT_SCALE}
-              onPress={openReview}
+              onPress={() => openReview()}
             />
           </ScreenFooter>
         </Screen>

@@ -20,7 +20,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import { useQuestionPool } from '../../hooks/useQuestionPool';
 import type { RootScreenProps } from '../../navigation/routes';
-import { getSelectedDownload } from '../../services/account/selectors';
+import { canStartOffline } from '../../services/account/selectors';
 import { spacing } from '../../theme/dimensions';
 import { DomainQuotas } from './components/DomainQuotas';
 import { LengthOption } from './components/LengthOption';
@@ -36,14 +36,14 @@ export function SimulationSetupScreen({
   const { fullLength, timeLimitMin } = certification;
   const isPremium = useIsPremium();
   const isOnline = useIsOnline();
-  const hasDownload = useAccountState(state => getSelectedDownload(state) !== null);
+  const hasDownload = useAccountState(state => canStartOffline(state, isPremium));
   const poolSize = useQuestionPool()?.length ?? Infinity;
   const [chosenLength, setChosenLength] = useState(DEFAULT_LENGTH);
   const [timed, setTimed] = useState(true);
 
   const isLocked = (optionLength: number): boolean => optionLength === fullLength && !isPremium;
   const length = isLocked(chosenLength) ? DEFAULT_LENGTH : chosenLength;
-  const needsConnection = !isOnline && !(isPremium && hasDownload);
+  const needsConnection = !isOnline && !hasDownload;
 
   return (
     <Screen>

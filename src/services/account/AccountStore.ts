@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { serializeRuns } from '../serializeRuns';
 import { RecordStorage } from '../storage/RecordStorage';

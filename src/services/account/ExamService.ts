@@ -12,14 +12,14 @@ import { drawQuestions, MAX_REDO_LENGTH, QUICK_PRACTICE_LENGTH } from '../../dom
 import { gradeAttempt } from '../../domain/gradeAttempt';
 import { listOpenMistakes } from '../../domain/mistakes';
 import type { Question, RankId } from '../../domain/models';
-import { calculateCurrentProgress, type CurrentProgress } from '../../domain/progress';
+import type { CurrentProgress } from '../../domain/progress';
 import { shuffleItems } from '../../domain/shuffle';
 import { isPastDeadline } from '../../domain/timer';
 import type { AppDependencies } from '../../platform/dependencies';
 import { AttemptSync } from '../sync/AttemptSync';
 import { BankSync } from '../sync/BankSync';
 import { AccountStore } from './AccountStore';
-import { getCertification, getCurrentDates, listQueuedAttempts } from './selectors';
+import { getCertification, getCurrentDates, getCurrentProgress } from './selectors';
 
 export type AttemptRequest =
   | { mode: 'simulation'; length: number; timed: boolean }
@@ -160,8 +160,6 @@ export class ExamService {
   }
 
   private getProgress(): CurrentProgress {
-    const { serverProgress, attempts } = this.store.state;
-    const dates = getCurrentDates(this.dependencies.clock);
-    return calculateCurrentProgress(serverProgress, listQueuedAttempts(attempts), dates);
+    return getCurrentProgress(this.store.state, getCurrentDates(this.dependencies.clock));
   }
 }

@@ -1,6 +1,10 @@
 import { getCalendarDate, getWeekStart } from '../../domain/calendar';
 import type { Certification } from '../../domain/models';
-import type { CurrentDates } from '../../domain/progress';
+import {
+  calculateCurrentProgress,
+  type CurrentDates,
+  type CurrentProgress,
+} from '../../domain/progress';
 import type { Clock } from '../../platform/clock';
 import type { StoredAttempt } from '../storage/accountRecords';
 import type { QuestionBank } from '../storage/bankRecords';
@@ -38,15 +42,26 @@ export function getSelectedDownload({
   return downloadedBank?.certificationId === profile.certificationId ? downloadedBank : null;
 }
 
+export function canStartOffline(state: AccountState, isPremium: boolean): boolean {
+  return isPremium && getSelectedDownload(state) !== null;
+}
+
 export function listQueuedAttempts(attempts: StoredAttempt[]): StoredAttempt[] {
   return attempts.filter(attempt => attempt.syncStatus === 'queued');
 }
 
 export function isXpCredited(attempt: StoredAttempt): boolean {
-  return attempt.rejectionReason === null && attempt.syncStatus !== 'refused';
+  return attempt.rejectionReason === null && attempt.syncStatus !== 'uploadFailed';
 }
 
 export function getCurrentDates(clock: Clock): CurrentDates {
   const now = clock.now();
   return { weekStart: getWeekStart(now), today: getCalendarDate(now, clock.getUtcOffsetMinutes()) };
+}
+
+export function getCurrentProgress(
+  { serverProgress, attempts }: Pick<AccountState, 'serverProgress' | 'attempts'>,
+  dates: CurrentDates,
+): CurrentProgress {
+  return calculateCurrentProgress(serverProgress, listQueuedAttempts(attempts), dates);
 }

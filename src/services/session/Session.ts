@@ -1,4 +1,4 @@
-import { createStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
 import type { Profile } from '../../domain/models';
 import type { AppDependencies } from '../../platform/dependencies';

@@ -22,8 +22,8 @@ import {
 import { parseRecord, RecordStorage } from './RecordStorage';
 
 export interface StoredAttempt extends Attempt {
-  /** `refused` means that the server will never accept the attempt; it stays on the device. */
-  syncStatus: 'queued' | 'synced' | 'refused';
+  /** `uploadFailed` means that the server will never accept the attempt; it stays on the device. */
+  syncStatus: 'queued' | 'synced' | 'uploadFailed';
   /** The questions as they were shown. Empty once the server can provide them. */
   questions: Question[];
 }
@@ -55,7 +55,7 @@ const ATTEMPT_KEY_PREFIX = 'attempts/';
 
 const storedAttemptSchema: v.GenericSchema<StoredAttempt> = v.object({
   ...attemptSchema.entries,
-  syncStatus: v.picklist(['queued', 'synced', 'refused']),
+  syncStatus: v.picklist(['queued', 'synced', 'uploadFailed']),
   questions: questionListSchema,
 });
 

@@ -35,7 +35,7 @@ describe('device records in format v1', () => {
   it('open with every finished attempt', async () => {
     const account = await launchOffline(installFixture().device);
 
-    expect(listSyncStatuses(account)).toEqual(['synced', 'refused', 'queued']);
+    expect(listSyncStatuses(account)).toEqual(['synced', 'uploadFailed', 'queued']);
     expect(account.store.state.attempts).toEqual(expect.arrayContaining(listValues('attempts/')));
   });
 

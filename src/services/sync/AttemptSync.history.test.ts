@@ -101,7 +101,7 @@ describe('convergence of two phones', () => {
     mode: ServerMode;
   }
 
-  async function playSteps(steps: Step[]) {
+  async function runSteps(steps: Step[]) {
     setTime(START_TIME);
     // With one question, every phone draws the same attempt whatever history it has received.
     const { server, user, device } = createScenario({ questions: buildBank().slice(0, 1) });
@@ -130,11 +130,11 @@ describe('convergence of two phones', () => {
 
     await fc.assert(
       fc.asyncProperty(fc.array(stepArbitrary, { minLength: 2, maxLength: 8 }), async steps => {
-        const [expected] = await playSteps(
+        const [expected] = await runSteps(
           steps.map(step => ({ ...step, deviceIndex: 0, mode: NORMAL_MODE })),
         );
 
-        expect(await playSteps(steps)).toEqual([expected, expected]);
+        expect(await runSteps(steps)).toEqual([expected, expected]);
       }),
       { numRuns: 25 },
     );

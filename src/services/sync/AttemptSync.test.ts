@@ -176,7 +176,7 @@ describe('an invalid attempt', () => {
 
     await completeAttempt(account);
 
-    expect(listSyncStatuses(account)).toEqual(['refused', 'synced']);
+    expect(listSyncStatuses(account)).toEqual(['uploadFailed', 'synced']);
     expect(getShownProgress(account, device).totalXp).toBe(PERFECT_QUICK_XP);
   });
 
@@ -185,7 +185,7 @@ describe('an invalid attempt', () => {
     await account.syncAccount();
     await flushPromises();
 
-    expect(listSyncStatuses(await launchAccount(device))).toEqual(['refused']);
+    expect(listSyncStatuses(await launchAccount(device))).toEqual(['uploadFailed']);
     expect(server.countRequests('POST /attempts')).toBe(1);
   });
 });

@@ -59,7 +59,7 @@ export class AttemptSync {
       if (!isPermanentError(error)) {
         throw error;
       }
-      this.store.commitChanges({}, [{ ...queuedAttempt, syncStatus: 'refused' }]);
+      this.store.commitChanges({}, [{ ...queuedAttempt, syncStatus: 'uploadFailed' }]);
     }
   }
 

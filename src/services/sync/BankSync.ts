@@ -3,7 +3,7 @@ import { isPremiumAt } from '../../domain/premium';
 import { applyQuestionDelta, listDrawableQuestions } from '../../domain/questions';
 import type { AppDependencies } from '../../platform/dependencies';
 import { AccountStore } from '../account/AccountStore';
-import { getSelectedBank, getSelectedDownload } from '../account/selectors';
+import { canStartOffline, getSelectedBank, getSelectedDownload } from '../account/selectors';
 import { AccountApi } from '../api/AccountApi';
 import { ConnectionError } from '../api/ApiError';
 import { serializeRuns } from '../serializeRuns';
@@ -25,8 +25,7 @@ export class BankSync {
   /** Returns the questions that a new attempt can draw. Needs a connection or the download. */
   async loadDrawableQuestions(): Promise<Question[]> {
     const isPremium = this.isPremium();
-    const isDownloaded = isPremium && getSelectedDownload(this.store.state) !== null;
-    if (!isDownloaded && !this.dependencies.network.isOnline()) {
+    if (!this.dependencies.network.isOnline() && !canStartOffline(this.store.state, isPremium)) {
       throw new ConnectionError('The device is offline and has no downloaded bank');
     }
     const bank = getSelectedBank(this.store.state);

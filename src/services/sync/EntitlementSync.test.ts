@@ -3,6 +3,7 @@ import { advanceTime, flushPromises, getTimestamp, SECOND_MS, setTime } from '..
 import { MONTHLY_PRODUCT_ID } from '../../../test/fakeDevice/FakeDevice';
 import { launchAccount, launchDownloadScenario, launchScenario } from '../../../test/launchAccount';
 import { createScenario, PREMIUM_DURATION_MS } from '../../../test/scenario';
+import { isPremiumAt } from '../../domain/premium';
 
 describe('a purchase', () => {
   it('makes the full bank available at once', async () => {
@@ -22,7 +23,7 @@ describe('a purchase', () => {
 
     const account = await launchAccount(device);
 
-    expect(account.store.state.entitlement?.isPremium).toBe(false);
+    expect(isPremiumAt(account.store.state.entitlement, new Date())).toBe(false);
   });
 
   it('is not undone by an older response that arrives later', async () => {
@@ -35,7 +36,7 @@ describe('a purchase', () => {
 
     await advanceTime(SECOND_MS);
 
-    expect(account.store.state.entitlement?.isPremium).toBe(true);
+    expect(isPremiumAt(account.store.state.entitlement, new Date())).toBe(true);
   });
 
   it('is verified only once', async () => {
@@ -63,7 +64,7 @@ describe('a purchase whose verification was interrupted', () => {
 
     const account = await launchAccount(device);
 
-    expect(account.store.state.entitlement?.isPremium).toBe(true);
+    expect(isPremiumAt(account.store.state.entitlement, new Date())).toBe(true);
   });
 
   it('takes effect at the next foreground', async () => {
@@ -72,7 +73,7 @@ describe('a purchase whose verification was interrupted', () => {
     device.enterForeground();
     await flushPromises();
 
-    expect(account.store.state.entitlement?.isPremium).toBe(true);
+    expect(isPremiumAt(account.store.state.entitlement, new Date())).toBe(true);
   });
 });
 
@@ -108,7 +109,7 @@ describe("the server's entitlement", () => {
 
     await account.syncAccount();
 
-    expect(account.store.state.entitlement?.isPremium).toBe(false);
+    expect(isPremiumAt(account.store.state.entitlement, new Date())).toBe(false);
   });
 
   it('applies when billing is unavailable', async () => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
 import { TextButton } from '../../../components/atoms/TextButton';
-import { Confirmation } from '../../../components/organisms/Confirmation';
+import { SheetMessage } from '../../../components/organisms/SheetMessage';
 import { useAccount } from '../../../context/AccountContext';
 import { useRootNavigation } from '../../../navigation/routes';
 
@@ -26,7 +26,7 @@ export function LeaveConfirmation({
   };
 
   return (
-    <Confirmation
+    <SheetMessage
       icon={isTimed ? TimerIcon : PauseIcon}
       tone="warning"
       title={t('runner.leaveTitle')}
@@ -44,6 +44,6 @@ export function LeaveConfirmation({
         color="danger"
         onPress={discardAttempt}
       />
-    </Confirmation>
+    </SheetMessage>
   );
 }

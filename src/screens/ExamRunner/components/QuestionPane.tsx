@@ -34,7 +34,7 @@ export function QuestionPane({ question, answer, canCheck }: QuestionPaneProps):
   const [wasCheckedEarlier] = useState(answer.isChecked);
   const isMotionReduced = useIsMotionReduced();
 
-  const revealVerdict = ({ nativeEvent }: LayoutChangeEvent): void => {
+  const scrollToVerdict = ({ nativeEvent }: LayoutChangeEvent): void => {
     if (!wasCheckedEarlier) {
       scrollView.current?.scrollTo({
         y: nativeEvent.layout.y - spacing.md,
@@ -48,7 +48,7 @@ export function QuestionPane({ question, answer, canCheck }: QuestionPaneProps):
       <StorageNotice />
       <QuestionStem stem={question.stem} />
       {answer.isChecked ? (
-        <View onLayout={revealVerdict} style={layout.stack}>
+        <View onLayout={scrollToVerdict} style={layout.stack}>
           <CheckedAnswer question={question} answer={gradeAnswer(answer, question)} />
         </View>
       ) : (

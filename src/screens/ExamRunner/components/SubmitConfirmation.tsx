@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
-import { Confirmation } from '../../../components/organisms/Confirmation';
+import { SheetMessage } from '../../../components/organisms/SheetMessage';
 import { useAccountState } from '../../../context/AccountContext';
 import { type ActiveAttempt, listIncompleteIndexes } from '../../../domain/activeAttempt';
 import { hasSelection } from '../../../domain/scoring';
@@ -35,7 +35,7 @@ export function SubmitConfirmation({
     remainingMinutes > 0 && t('runner.minutesLeft', { count: remainingMinutes }),
   ];
   return (
-    <Confirmation
+    <SheetMessage
       icon={CircleAlertIcon}
       tone="warning"
       title={t('runner.submitTitle', { count: incompleteIndexes.length })}
@@ -43,6 +43,6 @@ export function SubmitConfirmation({
     >
       <Button label={t('runner.firstUnanswered')} onPress={() => onJump(incompleteIndexes[0])} />
       <Button label={t('runner.submitAnyway')} tone="neutral" onPress={finishAttempt} />
-    </Confirmation>
+    </SheetMessage>
   );
 }

@@ -9,7 +9,7 @@ import { Icon } from '../../../components/atoms/Icon';
 import { IconTile } from '../../../components/atoms/IconTile';
 import { ErrorNotice } from '../../../components/molecules/ErrorNotice';
 import { ListRow } from '../../../components/molecules/ListRow';
-import { ConfirmationSheet } from '../../../components/organisms/Confirmation';
+import { ConfirmationSheet } from '../../../components/organisms/SheetMessage';
 import { useAccount } from '../../../context/AccountContext';
 import { useDependencies } from '../../../context/DependenciesContext';
 import type { Passkey } from '../../../domain/models';
@@ -26,12 +26,16 @@ export function PasskeyRow({
   const now = useDependencies().clock.now();
   const { api } = useAccount();
   const [isConfirming, setIsConfirming] = useState(false);
-  const closeSheet = (): void => setIsConfirming(false);
   const removal = useMutation({
     mutationFn: () => api.removePasskey(passkey.id),
     onSuccess: () => onRemoved(),
   });
   const date = formatDate(t, passkey.createdAt, now);
+
+  const closeSheet = (): void => {
+    setIsConfirming(false);
+    removal.reset();
+  };
 
   return (
     <>

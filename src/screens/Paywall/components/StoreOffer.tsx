@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
 import { Skeleton } from '../../../components/atoms/Skeleton';
-import { Confirmation } from '../../../components/organisms/Confirmation';
+import { SheetMessage } from '../../../components/organisms/SheetMessage';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { BillingError } from '../../../platform/billing';
 import { sizes } from '../../../theme/dimensions';
@@ -34,20 +34,20 @@ export function StoreOffer({ purchase }: { purchase: PurchaseState }): ReactElem
 
   const isUnavailable = !error || (error instanceof BillingError && error.code === 'unavailable');
   return isUnavailable ? (
-    <Confirmation
+    <SheetMessage
       icon={StoreIcon}
       tone="neutral"
       title={t('paywall.unavailableTitle')}
       message={t('paywall.unavailableMessage')}
     />
   ) : (
-    <Confirmation
+    <SheetMessage
       icon={CloudAlertIcon}
       tone="warning"
       title={t('paywall.pricesFailed')}
       message={t('states.offlineMessage')}
     >
       <Button label={t('common.retry')} icon={RotateCcwIcon} tone="neutral" onPress={refetch} />
-    </Confirmation>
+    </SheetMessage>
   );
 }

@@ -9,7 +9,7 @@ import { IconTile } from '../../../components/atoms/IconTile';
 import { ErrorNotice } from '../../../components/molecules/ErrorNotice';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { Notice } from '../../../components/molecules/Notice';
-import { ConfirmationSheet } from '../../../components/organisms/Confirmation';
+import { ConfirmationSheet } from '../../../components/organisms/SheetMessage';
 import { useAccount } from '../../../context/AccountContext';
 import { useSession } from '../../../context/SessionContext';
 

@@ -11,7 +11,7 @@ import { useAccount, useAccountState } from '../../../context/AccountContext';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { useToast } from '../../../context/ToastContext';
 import { formatReminderTime, getNextReminderDate } from '../../../domain/reminderTime';
-import { useNotificationPermission } from '../../../hooks/useReminderSchedule';
+import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { RowDetail } from './RowDetail';
 
 const DEFAULT_REMINDER_TIME = '19:00';
@@ -40,8 +40,7 @@ export function ReminderRow(): ReactElement {
   };
 
   const isOn = reminderTime !== null && permission.data !== false;
-  const isDenied =
-    permission.data === false && (permissionRequest.isSuccess || reminderTime !== null);
+  const isDenied = permission.data === false && permissionRequest.isSuccess;
   const nextReminderDate = getNextReminderDate(reminderTime ?? DEFAULT_REMINDER_TIME, clock.now());
   const offSubtitle = t(isDenied ? 'profile.reminderDenied' : 'profile.reminderOff');
 

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
 import { IconTile } from '../../../components/atoms/IconTile';
 import { ListRow } from '../../../components/molecules/ListRow';
-import { ConfirmationSheet } from '../../../components/organisms/Confirmation';
+import { ConfirmationSheet } from '../../../components/organisms/SheetMessage';
+import { StorageNotice } from '../../../components/organisms/StorageNotice';
 import { useAccount, useAccountState } from '../../../context/AccountContext';
 import { useSession } from '../../../context/SessionContext';
 import { listQueuedAttempts } from '../../../services/account/selectors';
@@ -15,6 +16,8 @@ export function SignOutRow(): ReactElement {
   const { session } = useSession();
   const account = useAccount();
   const queuedCount = listQueuedAttempts(useAccountState(state => state.attempts)).length;
+  // A queued attempt that is only in memory would be lost with the session.
+  const hasUnsavedAttempt = useAccountState(state => state.hasWriteFailed) && queuedCount > 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const closeSheet = (): void => setIsConfirming(false);
   return (
@@ -35,9 +38,11 @@ export function SignOutRow(): ReactElement {
           }
           onClose={closeSheet}
         >
+          <StorageNotice />
           <Button
             label={t('signOut.action')}
             tone="selected"
+            isDisabled={hasUnsavedAttempt}
             onPress={() => session.signOut(account)}
           />
           <Button label={t('common.cancel')} tone="neutral" onPress={closeSheet} />

@@ -14,7 +14,6 @@ import { Icon } from '../../../components/atoms/Icon';
 import { SecondaryText } from '../../../components/atoms/SecondaryText';
 import { Skeleton } from '../../../components/atoms/Skeleton';
 import { HighlightedText } from '../../../components/molecules/HighlightedText';
-import { FREE_AI_DAILY_LIMIT } from '../../../domain/premium';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorKey } from '../../../i18n/errorKeys';
@@ -31,7 +30,7 @@ export function AiExplanationCard(props: AiExplanationInput): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const state = useAiExplanation(props);
-  const { text, remainingCount } = state;
+  const { text, limit, remainingCount } = state;
   return (
     <Card style={styles.card}>
       <View style={layout.splitRow}>
@@ -43,7 +42,7 @@ export function AiExplanationCard(props: AiExplanationInput): ReactElement {
         </View>
         {remainingCount !== null && (
           <AppText variant="caption" color="ai">
-            {t('ai.remaining', { remainingCount, limit: FREE_AI_DAILY_LIMIT })}
+            {t('ai.remaining', { remainingCount, limit })}
           </AppText>
         )}
       </View>
@@ -62,6 +61,7 @@ export function AiExplanationCard(props: AiExplanationInput): ReactElement {
 function ExplanationRequest({
   isLoading,
   error,
+  limit,
   remainingCount,
   requestExplanation,
 }: AiExplanationState): ReactElement {
@@ -78,7 +78,7 @@ function ExplanationRequest({
     return <Skeleton heights={[14, 14, 14, 14]} color="surface" />;
   }
   if (isRequested && remainingCount === 0) {
-    return <LimitMessage />;
+    return <LimitMessage limit={limit} />;
   }
   if (error && isOnline) {
     return (
@@ -96,7 +96,7 @@ function ExplanationRequest({
   );
 }
 
-function LimitMessage(): ReactElement {
+function LimitMessage({ limit }: { limit: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   useAnnouncement(t('ai.limitTitle'));
@@ -104,7 +104,7 @@ function LimitMessage(): ReactElement {
     <>
       <View role="alert" style={layout.tightStack}>
         <AppText weight="semiBold">{t('ai.limitTitle')}</AppText>
-        <SecondaryText>{t('ai.limitMessage', { limit: FREE_AI_DAILY_LIMIT })}</SecondaryText>
+        <SecondaryText>{t('ai.limitMessage', { limit })}</SecondaryText>
       </View>
       <Button
         label={t('ai.upgrade')}

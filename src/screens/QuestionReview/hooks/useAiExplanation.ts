@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useAccount, useAccountState } from '../../../context/AccountContext';
 import type { AiExplanation, AttemptAnswer, Question } from '../../../domain/models';
-import { countRemainingAiExplanations } from '../../../domain/premium';
+import { countRemainingAiExplanations, getFreeAiLimit } from '../../../domain/premium';
 import { haveSameKeys } from '../../../domain/scoring';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useIsPremium } from '../../../hooks/useIsPremium';
@@ -18,6 +18,7 @@ export interface AiExplanationState {
   text: string | undefined;
   isLoading: boolean;
   error: Error | null;
+  limit: number;
   /** Null for premium, which has no limit. */
   remainingCount: number | null;
   requestExplanation(): void;
@@ -59,6 +60,7 @@ export function useAiExplanation({
     text: (query.data ?? storedExplanation)?.text,
     isLoading: query.isFetching,
     error: query.error,
+    limit: getFreeAiLimit(usage),
     remainingCount,
     requestExplanation() {
       if (remainingCount !== 0) {

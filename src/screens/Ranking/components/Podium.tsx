@@ -31,7 +31,7 @@ export function Podium({ entries }: { entries: RankingEntry[] }): ReactElement {
             {entry ? (
               <PodiumEntry entry={entry} badgeSize={badgeSize} />
             ) : (
-              <View style={styles.vacancy} />
+              <View style={styles.emptyPosition} />
             )}
             <View
               aria-hidden
@@ -91,7 +91,7 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: spacing.md,
   },
   column: { flex: 1, gap: spacing.sm },
-  vacancy: {
+  emptyPosition: {
     alignSelf: 'center',
     width: 40,
     height: 40,

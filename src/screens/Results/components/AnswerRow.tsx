@@ -33,7 +33,7 @@ export function AnswerRow({
     t('results.questionNumber', { position: index + 1 }),
     domain && getDomainName(t, domain),
   ].filter(text => text !== undefined);
-  const spokenParts = [
+  const labelParts = [
     title,
     ...details,
     t(`verdicts.${verdict}`),
@@ -41,7 +41,7 @@ export function AnswerRow({
   ];
   return (
     <ListRow
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       title={title}
       titleVariant="label"
       subtitle={details.join(' · ')}

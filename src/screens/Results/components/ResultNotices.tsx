@@ -44,8 +44,8 @@ export function ResultNotices({
         />
       )}
       {attempt.syncStatus === 'queued' && <SyncNotice />}
-      {attempt.syncStatus === 'refused' && (
-        <Notice tone="danger" icon={CloudAlertIcon} message={t('results.refused')} />
+      {attempt.syncStatus === 'uploadFailed' && (
+        <Notice tone="danger" icon={CloudAlertIcon} message={t('results.uploadFailed')} />
       )}
     </>
   );

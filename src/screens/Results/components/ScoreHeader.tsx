@@ -19,9 +19,9 @@ import { useRootNavigation } from '../../../navigation/routes';
 import { isXpCredited } from '../../../services/account/selectors';
 import type { StoredAttempt } from '../../../services/storage/accountRecords';
 import { layout } from '../../../theme/layout';
+import { DETAIL_FONT_SCALE } from '../../../theme/typography';
 
 const MAX_RING_SIZE = 156;
-const DETAIL_FONT_SCALE = 1.5;
 
 export function ScoreHeader({ attempt }: { attempt: StoredAttempt }): ReactElement {
   const { t } = useTranslation();

@@ -24,13 +24,13 @@ export function DomainQuotas({
   return (
     <ListCard>
       {certification.domains.map((domain, index) => (
-        <FigureRow
+        <ValueRow
           key={domain.id}
           label={getDomainName(t, domain, 'full')}
           value={String(quotas[index])}
         />
       ))}
-      <FigureRow
+      <ValueRow
         label={t('setup.passMark')}
         labelWeight="semiBold"
         value={t('format.percent', { value: certification.passMarkPct })}
@@ -39,13 +39,13 @@ export function DomainQuotas({
   );
 }
 
-interface FigureRowProps {
+interface ValueRowProps {
   label: string;
   value: string;
   labelWeight?: FontWeight;
 }
 
-function FigureRow({ label, value, labelWeight }: FigureRowProps): ReactElement {
+function ValueRow({ label, value, labelWeight }: ValueRowProps): ReactElement {
   return (
     <View accessible style={[layout.row, styles.row]}>
       <AppText weight={labelWeight} style={layout.fill}>

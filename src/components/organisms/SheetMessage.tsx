@@ -9,21 +9,21 @@ import { IconTile } from '../atoms/IconTile';
 import { SecondaryText } from '../atoms/SecondaryText';
 import { Sheet } from './Sheet';
 
-interface ConfirmationProps extends PropsWithChildren {
+interface SheetMessageProps extends PropsWithChildren {
   icon: LucideIcon;
   tone: Tone;
   title: string;
   message: string;
 }
 
-/** The content of a sheet that asks a question. The children are its buttons. */
-export function Confirmation({
+/** A question or a message in a sheet. The children are its buttons. */
+export function SheetMessage({
   icon,
   tone,
   title,
   message,
   children,
-}: ConfirmationProps): ReactElement {
+}: SheetMessageProps): ReactElement {
   return (
     <>
       <IconTile icon={icon} tone={tone} />
@@ -38,11 +38,11 @@ export function Confirmation({
 
 export function ConfirmationSheet({
   onClose,
-  ...confirmationProps
-}: ConfirmationProps & { onClose(): void }): ReactElement {
+  ...messageProps
+}: SheetMessageProps & { onClose(): void }): ReactElement {
   return (
-    <Sheet label={confirmationProps.title} onClose={onClose}>
-      <Confirmation {...confirmationProps} />
+    <Sheet label={messageProps.title} onClose={onClose}>
+      <SheetMessage {...messageProps} />
     </Sheet>
   );
 }
