@@ -80,7 +80,7 @@ test('the review of a past attempt shows the edited text with the old answer', a
   await expect(app.getByText(/updated after you answered it/)).toBeVisible();
 });
 
-test('after a sync, a retired question is not drawn, even from a downloaded bank', async ({
+test('a retired question is not drawn, even from a downloaded bank', async ({
   app,
   editorPage,
   server,
@@ -97,9 +97,10 @@ test('after a sync, a retired question is not drawn, even from a downloaded bank
   await openPath(editorPage, `/admin/questions/${retiredQuestion.id}`);
   await clickButton(editorPage, 'Retire');
   await expect(editorPage.getByText('This question is retired.')).toBeVisible();
-  await app.restartApp();
-  await expect(app.getRow('Review mistakes (1)')).toBeVisible();
-  await app.runner.startRedo();
+  await app.tapRow('Review mistakes');
+  await expect(app.getRow(liveQuestion.topic)).toBeVisible();
+  await expect(app.getRow(retiredQuestion.topic)).toBeHidden();
+  await app.tapButton('Redo mistakes');
 
   await expect(app.getByRole('heading', 'Question 1 of 1')).toBeVisible();
   expect((await app.runner.identifyQuestion()).id).toBe(liveQuestion.id);

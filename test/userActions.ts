@@ -1,16 +1,35 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import type { TestInstance } from 'test-renderer';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/hooks/useDoubleTapGuard';
 import { getTimestamp, SECOND_MS, setTime } from './clock';
 import { CORRECT_KEY, WRONG_KEY } from './factories';
 import { SIGN_IN_CODE } from './fakeServer/authRoutes';
-import { flushUpdates } from './renderApp';
+import { flushUpdates, runTimers } from './renderApp';
 
 type Name = string | RegExp;
 type ControlRole = 'button' | 'checkbox' | 'link' | 'radio' | 'switch';
 
-export async function pressControl(role: ControlRole, name: Name): Promise<void> {
-  await fireEvent.press(screen.getByRole(role, { name }));
+function isTouchBlocked(element: TestInstance | null): boolean {
+  return (
+    element !== null &&
+    (StyleSheet.flatten(element.props.style)?.pointerEvents === 'none' ||
+      isTouchBlocked(element.parent))
+  );
+}
+
+/** Waits for the double-tap guard first, if it blocks `element`. */
+async function pressElement(element: TestInstance): Promise<void> {
+  if (isTouchBlocked(element)) {
+    await runTimers(DOUBLE_TAP_INTERVAL_MS);
+  }
+  await fireEvent.press(element);
   await flushUpdates();
+}
+
+export function pressControl(role: ControlRole, name: Name): Promise<void> {
+  return pressElement(screen.getByRole(role, { name }));
 }
 
 export function pressButton(name: Name): Promise<void> {
@@ -20,8 +39,7 @@ export function pressButton(name: Name): Promise<void> {
 /** Presses a sheet's button that has the same name as one on the screen below it. */
 export async function pressSheetButton(name: Name): Promise<void> {
   const [sheet] = screen.container.queryAll(element => element.type === 'Modal');
-  await fireEvent.press(within(sheet).getByRole('button', { name }));
-  await flushUpdates();
+  await pressElement(within(sheet).getByRole('button', { name }));
 }
 
 export function openTab(name: string): Promise<void> {

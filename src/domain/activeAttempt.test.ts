@@ -113,12 +113,19 @@ describe('countAnswers', () => {
     const answers = [{ selectedKeys: ['A'], flagged: true }, { flagged: true }, {}, {}].map(
       buildDraftAnswer,
     );
+    const questions = answers.map(() => buildQuestion());
 
-    expect(countAnswers(answers)).toEqual({
+    expect(countAnswers(answers, questions)).toEqual({
       answeredCount: 1,
       flaggedCount: 2,
       unansweredCount: 3,
     });
+  });
+
+  it('counts an incomplete multi-select answer as unanswered', () => {
+    const answers = [buildDraftAnswer({ selectedKeys: ['A'] })];
+
+    expect(countAnswers(answers, [buildMultiSelectQuestion()]).unansweredCount).toBe(1);
   });
 });
 

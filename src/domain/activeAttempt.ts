@@ -2,7 +2,6 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { addSeconds } from 'date-fns/addSeconds';
 
 import type { AttemptMode, Certification, Question } from './models';
-import { hasSelection } from './scoring';
 import { type RandomSource, shuffleItems } from './shuffle';
 import { getTimeLimitSeconds } from './timer';
 
@@ -102,14 +101,19 @@ export function resumeAttempt(attempt: ActiveAttempt, now: Date): ActiveAttempt 
   return { ...attempt, startedAt, pausedAt: null };
 }
 
+export function isAnswerComplete(answer: DraftAnswer, question: Question): boolean {
+  return answer.selectedKeys.length === question.requiredCount;
+}
+
 export interface AnswerCounts {
   answeredCount: number;
   flaggedCount: number;
   unansweredCount: number;
 }
 
-export function countAnswers(answers: DraftAnswer[]): AnswerCounts {
-  const answeredCount = answers.filter(hasSelection).length;
+/** A multi-select answer with too few keys counts as unanswered. */
+export function countAnswers(answers: DraftAnswer[], questions: Question[]): AnswerCounts {
+  const answeredCount = answers.length - listIncompleteIndexes(answers, questions).length;
   return {
     answeredCount,
     flaggedCount: answers.filter(answer => answer.flagged).length,
@@ -120,6 +124,6 @@ export function countAnswers(answers: DraftAnswer[]): AnswerCounts {
 /** Returns the indexes of answers with fewer keys than required, unanswered ones included. */
 export function listIncompleteIndexes(answers: DraftAnswer[], questions: Question[]): number[] {
   return answers.flatMap((answer, index) =>
-    answer.selectedKeys.length < questions[index].requiredCount ? [index] : [],
+    isAnswerComplete(answer, questions[index]) ? [] : [index],
   );
 }

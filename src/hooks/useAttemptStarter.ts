@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ParseKeys } from 'i18next';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../context/AccountContext';
@@ -25,10 +26,13 @@ export interface AttemptStarter {
 /** Starts attempts and opens the runner. Render a `ResumePrompt` with the result. */
 export function useAttemptStarter(): AttemptStarter {
   const { t } = useTranslation();
-  const { exam, store } = useAccount();
+  const { exam, store, bankSync } = useAccount();
   const navigation = useRootNavigation();
   const showToast = useToast();
   const [blockedRequest, setBlockedRequest] = useState<AttemptRequest | null>(null);
+
+  // Fetches editors' changes before the draw, so that Start never waits for the network.
+  useFocusEffect(useCallback(() => bankSync.syncInBackground(), [bankSync]));
 
   const openRunner = ({ mode, answers }: ActiveAttempt): void => {
     navigation.navigate('ExamRunner');

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsMotionReduced } from '../../context/MotionContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useTransitionValue } from '../../hooks/useTransitionValue';
 import { createStyles } from '../../theme/createStyles';
 import { radii, spacing } from '../../theme/dimensions';
@@ -37,6 +38,7 @@ export function Sheet({ label, footer, onClose, children }: SheetProps): ReactEl
   const animationType = useIsMotionReduced() ? 'none' : 'fade';
   const translateY = useTransitionValue(0, SLIDE_DURATION_MS, SLIDE_DISTANCE);
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  const guardStyle = useDoubleTapGuard(label);
   useAnnouncement(label);
 
   // An expiring attempt opens Results over any screen, and a modal would stay above it.
@@ -54,7 +56,7 @@ export function Sheet({ label, footer, onClose, children }: SheetProps): ReactEl
       <KeyboardAvoidingView
         behavior="padding"
         onAccessibilityEscape={onClose}
-        style={styles.backdrop}
+        style={[styles.backdrop, guardStyle]}
       >
         <Pressable
           role="button"

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { spacing } from '../../theme/dimensions';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { Button } from '../atoms/Button';
@@ -27,6 +28,8 @@ export function PagerFooter({
 }: PagerFooterProps): ReactElement {
   const { t } = useTranslation();
   const isLast = index === length - 1;
+  const nextLabel = isLast ? lastLabel : t('common.next');
+  const guardStyle = useDoubleTapGuard(nextLabel);
   const sharedProps = { style: styles.button, maxFontScale: COMPACT_FONT_SCALE };
   return (
     <ScreenFooter>
@@ -40,7 +43,8 @@ export function PagerFooter({
       {children}
       <Button
         {...sharedProps}
-        label={isLast ? lastLabel : t('common.next')}
+        label={nextLabel}
+        style={[styles.button, isLast && guardStyle]}
         onPress={isLast ? onLastPress : () => onChange(index + 1)}
       />
     </ScreenFooter>

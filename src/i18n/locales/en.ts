@@ -191,6 +191,7 @@ export const en = {
       answered: 'answered',
       unanswered: 'unanswered',
       flagged: 'flagged',
+      incomplete: 'incomplete',
       current: 'current',
     },
     submit: 'Submit',
@@ -229,6 +230,10 @@ export const en = {
       xp_limit: "This attempt's XP couldn't be counted. Your answers still count for review.",
     },
     uploadFailed: "This attempt couldn't be uploaded. It stays on this phone and earns no XP.",
+    otherCertification: 'This attempt is saved in your {{code}} history.',
+    mistakesCleared: 'You have cleared all your mistakes.',
+    mistakesLeft_one: '{{count}} mistake still needs two correct answers in a row.',
+    mistakesLeft_other: '{{count}} mistakes still need two correct answers in a row.',
     byDomain: 'By domain',
     domainSummary:
       '{{name}}: {{correctCount}} of {{answerCount}} correct, {{accuracyPct}}%. Pass mark {{passMarkPct}}%.',

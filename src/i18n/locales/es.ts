@@ -178,6 +178,7 @@ export const es: Translations = {
       answered: 'respondida',
       unanswered: 'en blanco',
       flagged: 'marcada',
+      incomplete: 'incompleta',
       current: 'actual',
     },
     submit: 'Entregar',
@@ -218,6 +219,10 @@ export const es: Translations = {
         'El XP de este intento no se pudo contar. Tus respuestas sí cuentan para el repaso.',
     },
     uploadFailed: 'Este intento no se pudo enviar. Se queda en este teléfono y no da XP.',
+    otherCertification: 'Este intento está guardado en tu historial de {{code}}.',
+    mistakesCleared: 'Superaste todos tus errores.',
+    mistakesLeft_one: '{{count}} error aún necesita dos aciertos seguidos.',
+    mistakesLeft_other: '{{count}} errores aún necesitan dos aciertos seguidos.',
     byDomain: 'Por dominio',
     domainSummary:
       '{{name}}: {{correctCount}} de {{answerCount}} correctas, {{accuracyPct}}%. Nota mínima {{passMarkPct}}%.',

@@ -18,6 +18,7 @@ import {
   startQuickPractice,
   startSimulation,
 } from '../../../test/userActions';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/useDoubleTapGuard';
 
 const EXPIRY_MESSAGE = /^Time ran out/;
 
@@ -72,8 +73,30 @@ describe('Submit', () => {
     expect(screen.getByRole('img', { name: '10%, 1 of 10' })).toBeOnTheScreen();
   });
 
+  it("does not confirm on a double tap of the grid's Submit", async () => {
+    await answerFirstQuestion();
+    await pressButton('All questions');
+    await pressButton('Submit');
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Submit anyway' }));
+
+    expect(screen.getByText('Submit with 9 unanswered?')).toBeOnTheScreen();
+  });
+
+  it('does not submit on a double tap of Next before the last question', async () => {
+    await answerFirstQuestion({
+      questions: [buildQuestion({ id: 'first' }), buildQuestion({ id: 'second' })],
+    });
+    await pressButton('Next');
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+
+    expect(screen.queryByText(/^Submit with/)).not.toBeOnTheScreen();
+  });
+
   it('creates one attempt on a double tap', async () => {
     const { user } = await answerFirstQuestion({ questions: [buildQuestion()] });
+    await runTimers(DOUBLE_TAP_INTERVAL_MS);
     const submitButton = screen.getByRole('button', { name: 'Submit' });
 
     // One `act` delivers both taps before the runner can re-render.

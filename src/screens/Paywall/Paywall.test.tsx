@@ -93,12 +93,11 @@ describe('Buy', () => {
     expect(screen.queryByText('Ad')).not.toBeOnTheScreen();
   });
 
-  it('returns to Setup, where a 65-question simulation can start', async () => {
+  it('returns to Setup, with the 65-question length selected', async () => {
     await renderScenario();
     await pressButton(/^Start simulation/);
     await pressControl('radio', '65 questions, Premium');
     await pressButton(BUY_YEARLY);
-    await pressControl('radio', '65 questions, 90 min');
 
     await pressButton('Start');
 

@@ -26,6 +26,14 @@ describe('Progress', () => {
     expect(screen.getByText('Your trend starts here')).toBeOnTheScreen();
   });
 
+  it('leaves redos out of the score trend', async () => {
+    const answers = buildAnswers({ correctCount: 1 });
+
+    await renderProgress([{ answers }, { answers, mode: 'review' }]);
+
+    expect(screen.getByText('Your first attempt')).toBeOnTheScreen();
+  });
+
   it('starts a quick practice from the empty state', async () => {
     await renderProgress([]);
 

@@ -40,11 +40,14 @@ function ProgressCards(): ReactElement {
     [domains, attempts],
   );
 
+  // A redo repeats questions whose answers the user has just read, so it would inflate the trend.
+  const trendAttempts = attempts.filter(attempt => attempt.mode !== 'review');
+
   return (
     <>
       <ReadinessCard readiness={readiness} passMarkPct={passMarkPct} />
       <TotalsCard />
-      {attempts.length === 0 ? (
+      {trendAttempts.length === 0 ? (
         <PracticeInvitation
           icon={ChartLineIcon}
           title={t('progress.emptyTitle')}
@@ -52,7 +55,7 @@ function ProgressCards(): ReactElement {
         />
       ) : (
         <>
-          <ScoreTrendCard attempts={attempts} passMarkPct={passMarkPct} />
+          <ScoreTrendCard attempts={trendAttempts} passMarkPct={passMarkPct} />
           <DomainAccuracyCard
             title={t('progress.accuracy')}
             accuracies={accuracies}

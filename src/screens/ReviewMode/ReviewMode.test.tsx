@@ -99,6 +99,16 @@ describe('Review Mode', () => {
     expect(screen.getByText('No mistakes to review.')).toBeOnTheScreen();
   });
 
+  it("says on a redo's Results how many mistakes remain", async () => {
+    await renderReviewMode(ONE_MISTAKE);
+    await pressButton('Redo mistakes');
+    await selectAnswers({ correctCount: 1 });
+
+    await pressButton('Submit');
+
+    expect(screen.getByText(/^1 mistake still needs/)).toBeOnTheScreen();
+  });
+
   it('starts a practice of one domain', async () => {
     await renderReviewMode(ONE_MISTAKE);
 

@@ -38,12 +38,23 @@ export function SimulationSetupScreen({
   const isOnline = useIsOnline();
   const hasDownload = useAccountState(state => canStartOffline(state, isPremium));
   const poolSize = useQuestionPool()?.length ?? Infinity;
-  const [chosenLength, setChosenLength] = useState(DEFAULT_LENGTH);
+  const [freeLength, setFreeLength] = useState(DEFAULT_LENGTH);
+  // Also set while it is locked, so that it is selected after a purchase.
+  const [isFullLengthChosen, setIsFullLengthChosen] = useState(false);
   const [timed, setTimed] = useState(true);
 
   const isLocked = (optionLength: number): boolean => optionLength === fullLength && !isPremium;
-  const length = isLocked(chosenLength) ? DEFAULT_LENGTH : chosenLength;
+  const length = isFullLengthChosen && isPremium ? fullLength : freeLength;
   const needsConnection = !isOnline && !hasDownload;
+
+  const chooseLength = (optionLength: number): void => {
+    setIsFullLengthChosen(optionLength === fullLength);
+    if (optionLength !== fullLength) {
+      setFreeLength(optionLength);
+    } else if (!isPremium) {
+      navigation.navigate('Paywall');
+    }
+  };
 
   return (
     <Screen>
@@ -59,11 +70,7 @@ export function SimulationSetupScreen({
               timeLimitSeconds={timed ? getTimeLimitSeconds(optionLength, timeLimitMin) : null}
               isSelected={optionLength === length}
               isLocked={isLocked(optionLength)}
-              onPress={() =>
-                isLocked(optionLength)
-                  ? navigation.navigate('Paywall')
-                  : setChosenLength(optionLength)
-              }
+              onPress={() => chooseLength(optionLength)}
             />
           ))}
         </View>

@@ -119,7 +119,6 @@ export class ExamService {
       { ...attempt, syncStatus: 'queued', questions },
     ]);
     this.attemptSync.syncInBackground();
-    this.bankSync.syncInBackground();
 
     const { rankId } = this.getProgress();
     return { attemptId: attempt.id, reachedRankId: rankId === previousRankId ? undefined : rankId };

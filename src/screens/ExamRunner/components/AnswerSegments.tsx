@@ -2,8 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import type { DraftAnswer } from '../../../domain/activeAttempt';
-import { hasSelection } from '../../../domain/scoring';
+import { useAccountState } from '../../../context/AccountContext';
+import { type DraftAnswer, isAnswerComplete } from '../../../domain/activeAttempt';
+import type { Question } from '../../../domain/models';
 import { useColors } from '../../../theme/ThemeContext';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/dimensions';
@@ -19,6 +20,7 @@ export const AnswerSegments = memo(function AnswerSegments({
   answers: DraftAnswer[];
 }): ReactElement {
   const colors = useColors();
+  const questions = useAccountState(state => state.activeQuestions);
   const barWidth = useWindowDimensions().width - 2 * spacing.lg;
   const isWide = answers.length <= MAX_WIDE_SEGMENT_COUNT;
   const gap = isWide ? 3 : 1;
@@ -29,7 +31,7 @@ export const AnswerSegments = memo(function AnswerSegments({
   const buildPath = (color: ColorName): string =>
     answers
       .map((answer, index) =>
-        getSegmentColor(answer) === color
+        getSegmentColor(answer, questions[index]) === color
           ? `M${index * step + capRadius} ${BAR_HEIGHT / 2}h${step - gap - 2 * capRadius}`
           : '',
       )
@@ -50,9 +52,9 @@ export const AnswerSegments = memo(function AnswerSegments({
   );
 });
 
-function getSegmentColor(answer: DraftAnswer): ColorName {
+function getSegmentColor(answer: DraftAnswer, question: Question): ColorName {
   if (answer.flagged) {
     return 'flag';
   }
-  return hasSelection(answer) ? 'accent' : 'onBrandSurface';
+  return isAnswerComplete(answer, question) ? 'accent' : 'onBrandSurface';
 }

@@ -8,7 +8,14 @@ import { Button } from '../../../components/atoms/Button';
 import { Chip } from '../../../components/atoms/Chip';
 import { Icon } from '../../../components/atoms/Icon';
 import { Touchable } from '../../../components/atoms/Touchable';
-import { type ActiveAttempt, countAnswers, type DraftAnswer } from '../../../domain/activeAttempt';
+import { useAccountState } from '../../../context/AccountContext';
+import {
+  type ActiveAttempt,
+  countAnswers,
+  type DraftAnswer,
+  isAnswerComplete,
+} from '../../../domain/activeAttempt';
+import type { Question } from '../../../domain/models';
 import { hasSelection } from '../../../domain/scoring';
 import { useScreenSize } from '../../../hooks/useScreenSize';
 import { createStyles } from '../../../theme/createStyles';
@@ -26,16 +33,17 @@ export function QuestionGrid({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const questions = useAccountState(state => state.activeQuestions);
   // A full exam fits in seven columns, unless that makes the touch targets too small.
   const isDense = !useScreenSize().isNarrow && attempt.answers.length > MAX_WIDE_CELL_COUNT;
   return (
     <View style={styles.grid}>
       {attempt.answers.map((answer, index) => {
-        const isAnswered = hasSelection(answer);
+        const status = getCellStatus(answer, questions[index]);
         const isCurrent = index === attempt.currentIndex;
         const labels = [
           t('results.questionNumber', { position: index + 1 }),
-          t(isAnswered ? 'runner.cell.answered' : 'runner.cell.unanswered'),
+          t(`runner.cell.${status}`),
           answer.flagged && t('runner.cell.flagged'),
           isCurrent && t('runner.cell.current'),
         ];
@@ -46,8 +54,12 @@ export function QuestionGrid({
             onPress={() => onSelect(index)}
             style={[styles.slot, isDense && styles.denseSlot, isCurrent && styles.currentSlot]}
           >
-            <View style={[layout.center, styles.cell, isAnswered && styles.answeredCell]}>
-              <AppText variant="label" weight="bold" color={isAnswered ? 'surface' : 'text'}>
+            <View style={[layout.center, styles.cell, styles[status]]}>
+              <AppText
+                variant="label"
+                weight="bold"
+                color={status === 'answered' ? 'surface' : 'text'}
+              >
                 {index + 1}
               </AppText>
             </View>
@@ -63,6 +75,16 @@ export function QuestionGrid({
   );
 }
 
+function getCellStatus(
+  answer: DraftAnswer,
+  question: Question,
+): 'answered' | 'incomplete' | 'unanswered' {
+  if (isAnswerComplete(answer, question)) {
+    return 'answered';
+  }
+  return hasSelection(answer) ? 'incomplete' : 'unanswered';
+}
+
 export function QuestionGridFooter({
   answers,
   onSubmit,
@@ -71,7 +93,8 @@ export function QuestionGridFooter({
   onSubmit(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { answeredCount, flaggedCount, unansweredCount } = countAnswers(answers);
+  const questions = useAccountState(state => state.activeQuestions);
+  const { answeredCount, flaggedCount, unansweredCount } = countAnswers(answers, questions);
   return (
     <>
       <View style={layout.wrappingRow}>
@@ -101,9 +124,14 @@ const useStyles = createStyles(colors => ({
     flex: 1,
     borderRadius: radii.tile,
     borderWidth: 1,
-    borderColor: colors.borderStrong,
   },
-  answeredCell: { borderColor: colors.selected, backgroundColor: colors.selected },
+  unanswered: { borderColor: colors.borderStrong },
+  incomplete: {
+    borderStyle: 'dashed',
+    borderColor: colors.selected,
+    backgroundColor: colors.selectedSoft,
+  },
+  answered: { borderColor: colors.selected, backgroundColor: colors.selected },
   flag: {
     position: 'absolute',
     top: -3,

@@ -12,7 +12,7 @@ import { StorageNotice } from '../../../components/organisms/StorageNotice';
 import { ScreenContent } from '../../../components/templates/ScreenContent';
 import { useAccount } from '../../../context/AccountContext';
 import { useIsMotionReduced } from '../../../context/MotionContext';
-import type { DraftAnswer } from '../../../domain/activeAttempt';
+import { type DraftAnswer, isAnswerComplete } from '../../../domain/activeAttempt';
 import { gradeAnswer } from '../../../domain/gradeAttempt';
 import type { AttemptAnswer, Question } from '../../../domain/models';
 import { spacing } from '../../../theme/dimensions';
@@ -29,7 +29,7 @@ interface QuestionPaneProps {
 export function QuestionPane({ question, answer, canCheck }: QuestionPaneProps): ReactElement {
   const { t } = useTranslation();
   const { exam } = useAccount();
-  const isComplete = answer.selectedKeys.length === question.requiredCount;
+  const isComplete = isAnswerComplete(answer, question);
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [wasCheckedEarlier] = useState(answer.isChecked);
   const isMotionReduced = useIsMotionReduced();

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { BrandHeader } from '../../../components/atoms/BrandHeader';
 import { Heading } from '../../../components/atoms/Heading';
+import { useAccountState } from '../../../context/AccountContext';
 import { type ActiveAttempt, countAnswers } from '../../../domain/activeAttempt';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme/dimensions';
@@ -22,7 +23,8 @@ export function RunnerHeader({
 }): ReactElement {
   const { t } = useTranslation();
   const { answers, currentIndex, deadlineAt, mode } = attempt;
-  const { answeredCount, flaggedCount, unansweredCount } = countAnswers(answers);
+  const questions = useAccountState(state => state.activeQuestions);
+  const { answeredCount, flaggedCount, unansweredCount } = countAnswers(answers, questions);
   const counter = t('runner.counter', { position: currentIndex + 1, length: answers.length });
   const counts = [
     t('runner.answered', { count: answeredCount }),

@@ -62,12 +62,15 @@ export function ResumeCard(): ReactElement | null {
   );
 }
 
-function summarizeActiveAttempt({ activeAttempt }: AccountState): AttemptSummary | null {
+function summarizeActiveAttempt({
+  activeAttempt,
+  activeQuestions,
+}: AccountState): AttemptSummary | null {
   if (!activeAttempt) {
     return null;
   }
   const { certificationId, mode, deadlineAt, answers } = activeAttempt;
-  const { answeredCount } = countAnswers(answers);
+  const { answeredCount } = countAnswers(answers, activeQuestions);
   return { certificationId, mode, deadlineAt, length: answers.length, answeredCount };
 }
 

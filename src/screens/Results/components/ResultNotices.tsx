@@ -1,4 +1,7 @@
+import CheckIcon from 'lucide-react-native/icons/check';
 import CloudAlertIcon from 'lucide-react-native/icons/cloud-alert';
+import InfoIcon from 'lucide-react-native/icons/info';
+import RotateCcwIcon from 'lucide-react-native/icons/rotate-ccw';
 import TargetIcon from 'lucide-react-native/icons/target';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import ZapOffIcon from 'lucide-react-native/icons/zap-off';
@@ -12,6 +15,8 @@ import {
   countCorrectAnswers,
   MIN_SECONDS_PER_QUESTION,
 } from '../../../domain/scoring';
+import { useCertification } from '../../../hooks/useCertification';
+import { useOpenMistakes } from '../../../hooks/useOpenMistakes';
 import type { StoredAttempt } from '../../../services/storage/accountRecords';
 
 export function ResultNotices({
@@ -22,6 +27,8 @@ export function ResultNotices({
   passMarkPct: number;
 }): ReactElement {
   const { t } = useTranslation();
+  const { code } = useCertification(attempt.certificationId);
+  const isSelectedCertification = useCertification().id === attempt.certificationId;
   const missingCount =
     calculatePassingCount(attempt.length, passMarkPct) - countCorrectAnswers(attempt.answers);
   return (
@@ -32,6 +39,14 @@ export function ResultNotices({
           tone="accentSoft"
           icon={TargetIcon}
           message={t('results.missing', { count: missingCount })}
+        />
+      )}
+      {attempt.mode === 'review' && isSelectedCertification && <OpenMistakesNotice />}
+      {!isSelectedCertification && (
+        <Notice
+          tone="neutral"
+          icon={InfoIcon}
+          message={t('results.otherCertification', { code })}
         />
       )}
       {attempt.rejectionReason && (
@@ -48,5 +63,18 @@ export function ResultNotices({
         <Notice tone="danger" icon={CloudAlertIcon} message={t('results.uploadFailed')} />
       )}
     </>
+  );
+}
+
+function OpenMistakesNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const count = useOpenMistakes()?.length;
+  if (count === undefined) {
+    return null;
+  }
+  return count === 0 ? (
+    <Notice tone="success" icon={CheckIcon} message={t('results.mistakesCleared')} />
+  ) : (
+    <Notice tone="neutral" icon={RotateCcwIcon} message={t('results.mistakesLeft', { count })} />
   );
 }
