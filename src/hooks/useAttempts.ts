@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { useAccountState } from '../context/AccountContext';
+import { useAccountState, useDeferredAccountField } from '../context/AccountContext';
 import type { StoredAttempt } from '../services/storage/accountRecords';
 
 /** Returns the selected certification's finished attempts, oldest first. */
 export function useAttempts(): StoredAttempt[] {
-  const attempts = useAccountState(state => state.attempts);
+  const attempts = useDeferredAccountField('attempts');
   const certificationId = useAccountState(state => state.profile.certificationId);
   return useMemo(
     () => attempts.filter(attempt => attempt.certificationId === certificationId),

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useAccountState } from '../context/AccountContext';
+import { useDeferredAccountField } from '../context/AccountContext';
 import { useDependencies } from '../context/DependenciesContext';
 import type { CurrentProgress } from '../domain/progress';
 import { getCurrentDates, getCurrentProgress } from '../services/account/selectors';
@@ -9,8 +9,8 @@ import { useClockValue } from './useClockValue';
 /** Returns XP, rank, streak and mistakes, with the queued attempts applied. */
 export function useProgress(): CurrentProgress {
   const { clock } = useDependencies();
-  const serverProgress = useAccountState(state => state.serverProgress);
-  const attempts = useAccountState(state => state.attempts);
+  const serverProgress = useDeferredAccountField('serverProgress');
+  const attempts = useDeferredAccountField('attempts');
   const weekStart = useClockValue(() => getCurrentDates(clock).weekStart);
   const today = useClockValue(() => getCurrentDates(clock).today);
   return useMemo(

@@ -16,16 +16,23 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
-export function TabNavigator(): ReactElement {
-  // The tabs stay mounted under every other screen, so these hooks always run.
+/** Mounted with the tabs, which stay under every other screen. */
+function AccountEffects(): null {
   useAttemptExpiry();
   useReminderSchedule();
+  return null;
+}
+
+export function TabNavigator(): ReactElement {
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Ranking" component={RankingScreen} />
-      <Tabs.Screen name="Progress" component={ProgressScreen} />
-      <Tabs.Screen name="Profile" component={ProfileScreen} />
-    </Tabs.Navigator>
+    <>
+      <AccountEffects />
+      <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Ranking" component={RankingScreen} />
+        <Tabs.Screen name="Progress" component={ProgressScreen} />
+        <Tabs.Screen name="Profile" component={ProfileScreen} />
+      </Tabs.Navigator>
+    </>
   );
 }

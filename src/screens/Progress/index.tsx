@@ -1,5 +1,5 @@
 import ChartLineIcon from 'lucide-react-native/icons/chart-line';
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DomainAccuracyCard } from '../../components/organisms/DomainAccuracyCard';
@@ -29,8 +29,7 @@ function ProgressCards(): ReactElement {
   const { t } = useTranslation();
   const certification = useCertification();
   const { domains, passMarkPct } = certification;
-  // Deferred, so that this tab's statistics do not delay Results when an attempt is submitted.
-  const attempts = useDeferredValue(useAttempts());
+  const attempts = useAttempts();
   const readiness = useMemo(
     () => estimateReadiness(certification, attempts),
     [certification, attempts],
