@@ -48,5 +48,5 @@ export const maxFontScales: Record<TextVariant, number> = {
 /** The limit for text in a control of fixed size, or beside text that needs the width more. */
 export const COMPACT_FONT_SCALE = 1.2;
 
-/** The limit for text in a narrow column beside a chart. */
+/** The limit for text in a narrow column or cell. */
 export const DETAIL_FONT_SCALE = 1.5;

@@ -21,6 +21,7 @@ import { useScreenSize } from '../../../hooks/useScreenSize';
 import { createStyles } from '../../../theme/createStyles';
 import { radii } from '../../../theme/dimensions';
 import { layout } from '../../../theme/layout';
+import { DETAIL_FONT_SCALE } from '../../../theme/typography';
 
 const MAX_WIDE_CELL_COUNT = 20;
 
@@ -58,6 +59,7 @@ export function QuestionGrid({
               <AppText
                 variant="label"
                 weight="bold"
+                maxFontSizeMultiplier={DETAIL_FONT_SCALE}
                 color={status === 'answered' ? 'surface' : 'text'}
               >
                 {index + 1}

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/atoms/AppText';
 import { Chip } from '../../../components/atoms/Chip';
 import { RankBadge } from '../../../components/atoms/RankBadge';
 import type { RankingEntry } from '../../../domain/models';
+import { useScreenSize } from '../../../hooks/useScreenSize';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/dimensions';
 import { layout } from '../../../theme/layout';
@@ -24,6 +25,7 @@ export const RankingRow = memo(function RankingRow({
   color,
 }: RankingRowProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useScreenSize();
   const textProps = {
     color,
     weight: 'semiBold',
@@ -45,7 +47,7 @@ export const RankingRow = memo(function RankingRow({
         <AppText {...textProps} numberOfLines={1} style={layout.shrink}>
           {entry.displayName}
         </AppText>
-        {isCurrentUser && (
+        {isCurrentUser && !isNarrow && (
           <Chip tone="accent" label={t('ranking.you')} maxFontScale={COMPACT_FONT_SCALE} />
         )}
       </View>
