@@ -7,7 +7,8 @@ from pathlib import Path
 
 from cumulo.settings import ProductionSettings
 
-CUMULO_EXECUTABLE = str(Path(sys.executable).with_name("cumulo"))
+# `poetry -C` gives the script a relative shebang, which fails in another working directory.
+CUMULO_COMMAND = (sys.executable, str(Path(sys.executable).with_name("cumulo")))
 PUBLIC_URL = "https://api.example.com"
 REQUIRED_SETTINGS = {
     "DATABASE_URL": "postgresql://cumulo:database-password@database.example.com/cumulo",

@@ -7,7 +7,7 @@ import httpx2
 import pytest
 from websockets.sync.client import connect
 
-from dev.production import CUMULO_EXECUTABLE, build_environment, find_free_port
+from dev.production import CUMULO_COMMAND, build_environment, find_free_port
 from dev.stand_ins import SIGN_IN_CODE
 from tests.support.clients import EMAIL, SessionClient, get_error, start_sign_in, verify_sign_in
 from tests.support.fakes import extract_code, extract_link_token
@@ -46,7 +46,7 @@ def process(database_url, inbox, port, tmp_path_factory):
         "SMTP_SECURITY": "none",
     }
     with subprocess.Popen(
-        [CUMULO_EXECUTABLE, "serve", "--port", str(port)],
+        [*CUMULO_COMMAND, "serve", "--port", str(port)],
         env=environment,
         cwd=tmp_path_factory.mktemp("production"),
         stdout=subprocess.PIPE,
