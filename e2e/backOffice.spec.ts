@@ -97,6 +97,7 @@ test('a retired question is not drawn, even from a downloaded bank', async ({
   await openPath(editorPage, `/admin/questions/${retiredQuestion.id}`);
   await clickButton(editorPage, 'Retire');
   await expect(editorPage.getByText('This question is retired.')).toBeVisible();
+  await app.openTab('Home');
   await app.tapRow('Review mistakes');
   await expect(app.getRow(liveQuestion.topic)).toBeVisible();
   await expect(app.getRow(retiredQuestion.topic)).toBeHidden();
